@@ -1,0 +1,3 @@
+from dareecha.cli import cli
+
+cli()

@@ -1,0 +1,20 @@
+import logging
+
+import structlog
+
+
+def configure_logging() -> None:
+    """Write JSON lines to standard output."""
+    structlog.configure(
+        processors=[
+            structlog.contextvars.merge_contextvars,
+            structlog.processors.add_log_level,
+            structlog.processors.TimeStamper(fmt="iso"),
+            structlog.processors.format_exc_info,
+            structlog.processors.JSONRenderer(),
+        ],
+        logger_factory=structlog.WriteLoggerFactory(),
+        cache_logger_on_first_use=True,
+    )
+    # RequestLogMiddleware replaces uvicorn's access log, which records search queries.
+    logging.getLogger("uvicorn.access").disabled = True

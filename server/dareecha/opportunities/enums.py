@@ -1,0 +1,44 @@
+from enum import StrEnum
+
+
+class Category(StrEnum):
+    JOB = "job"
+    INTERNSHIP = "internship"
+    SCHOLARSHIP = "scholarship"
+    WORKSHOP_TRAINING = "workshop_training"
+    COMPETITION = "competition"
+    VOLUNTEERING = "volunteering"
+    GOVERNMENT_PROGRAM = "government_program"
+
+
+class Mode(StrEnum):
+    ONLINE = "online"
+    ONSITE = "onsite"
+    HYBRID = "hybrid"
+
+
+class OpportunityStatus(StrEnum):
+    PENDING = "pending"
+    LIVE = "live"
+    REJECTED = "rejected"
+    WITHDRAWN = "withdrawn"
+    ARCHIVED = "archived"
+
+
+class ArchiveReason(StrEnum):
+    EXPIRED = "expired"
+    FAKE = "fake"
+
+
+class Availability(StrEnum):
+    """The public state of an opportunity that has been approved at least once."""
+
+    OPEN = "open"
+    UPDATING = "updating"
+    CLOSED = "closed"
+    REMOVED = "removed"
+
+
+class OpportunitySort(StrEnum):
+    NEWEST = "newest"
+    CLOSING_SOON = "closing_soon"
