@@ -1,0 +1,47 @@
+import { parseApiUrl } from '@/config/apiUrl';
+import { authBrowser } from '@/services/authBrowser';
+import { imagePicker } from '@/services/imagePicker';
+import type { Services } from '@/services/Services';
+
+import { createFakeServices } from '../fakes/createFakeServices';
+import { PreviewDatePicker } from './PreviewDatePicker';
+import { previewLayoutDirection } from './previewLayoutDirection';
+
+const sessionTokenKey = 'dareecha.dev.sessionToken';
+
+// Browser tests set this key so that one bundle can run against several backends.
+const apiUrlKey = 'dareecha.dev.apiUrl';
+
+const fakeServices = createFakeServices(
+  parseApiUrl(localStorage.getItem(apiUrlKey) ?? process.env.EXPO_PUBLIC_API_URL),
+);
+
+/** The real services that work in a browser, and stand-ins for the others. */
+export const previewServices: Services = {
+  ...fakeServices,
+  authBrowser,
+  clipboard: {
+    getText: () => navigator.clipboard.readText(),
+    setText: (text) => void navigator.clipboard.writeText(text),
+  },
+  imagePicker: {
+    ...imagePicker,
+    async createUploadBody({ uri }) {
+      const body = new FormData();
+      body.append('file', await (await fetch(uri)).blob(), 'image.jpg');
+      return body;
+    },
+  },
+  layoutDirection: previewLayoutDirection,
+  linkOpener: {
+    openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
+    openSystemSettings: fakeServices.linkOpener.openSystemSettings,
+  },
+  shareSheet: { shareText: async (message) => void window.prompt('Share', message) },
+  tokenStorage: {
+    getToken: async () => localStorage.getItem(sessionTokenKey),
+    setToken: async (token) => localStorage.setItem(sessionTokenKey, token),
+    clearToken: async () => localStorage.removeItem(sessionTokenKey),
+  },
+  DatePicker: PreviewDatePicker,
+};

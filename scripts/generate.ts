@@ -1,0 +1,4 @@
+import { writeGeneratedFiles } from './generatedFiles';
+import { runScript } from './runScript';
+
+runScript(writeGeneratedFiles);

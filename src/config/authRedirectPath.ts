@@ -1,0 +1,2 @@
+/** The sign-in provider redirects to `dareecha://auth/callback`. */
+export const authRedirectPath = 'auth/callback';

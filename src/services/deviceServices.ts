@@ -1,0 +1,33 @@
+import { parseApiUrl } from '@/config/apiUrl';
+
+import { authBrowser } from './authBrowser';
+import { cameraPermission } from './cameraPermission';
+import { clipboard } from './clipboard';
+import { DatePicker } from './DatePicker';
+import { haptics } from './haptics';
+import { imagePicker } from './imagePicker';
+import { layoutDirection } from './layoutDirection';
+import { linkOpener } from './linkOpener';
+import { localNotifications } from './localNotifications';
+import { pushGateway } from './pushGateway';
+import { QrScanner } from './QrScanner';
+import type { Services } from './Services';
+import { shareSheet } from './shareSheet';
+import { tokenStorage } from './tokenStorage';
+
+export const deviceServices: Services = {
+  apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
+  authBrowser,
+  cameraPermission,
+  clipboard,
+  haptics,
+  imagePicker,
+  layoutDirection,
+  linkOpener,
+  localNotifications,
+  pushGateway,
+  shareSheet,
+  tokenStorage,
+  DatePicker,
+  QrScanner,
+};

@@ -1,0 +1,3 @@
+module.exports = async function stopSharedBackend() {
+  await globalThis.backend.stop();
+};
