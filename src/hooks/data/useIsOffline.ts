@@ -1,0 +1,5 @@
+import { selectIsOffline, useConnectivityStore } from '@/offline/connectivity';
+
+export function useIsOffline(): boolean {
+  return useConnectivityStore(selectIsOffline);
+}

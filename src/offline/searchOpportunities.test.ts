@@ -1,0 +1,61 @@
+import { buildOpportunity } from '@tests/factories/opportunity';
+
+import { searchOpportunities } from './searchOpportunities';
+
+function buildPlainOpportunity(overrides) {
+  return buildOpportunity({
+    title: 'Untitled',
+    description: 'No details.',
+    city: 'sibi',
+    organization: null,
+    tags: [],
+    ...overrides,
+  });
+}
+
+const LONG_TITLE =
+  'Fully funded six-month diploma in marine engineering and boat repair for the youth, Gwadar';
+const organization = { id: 'trust', name: 'Coastline Trust', verified: true, logoUrl: null };
+
+it.each([
+  ['Gwadar', { title: LONG_TITLE }],
+  ['Gawadar', { title: 'Diploma', city: 'gwadar' }],
+  ['sc', { title: 'Merit Scholarship' }],
+  ['scholarships', { title: 'Merit Scholarship' }],
+  ['jobs', { title: 'Teaching job' }],
+  ['scolarship', { title: LONG_TITLE.replace('Gwadar', 'scholarship') }],
+  ['intership', { title: 'Summer Internship' }],
+  ['C++', { title: 'Learn (C++) in a month' }],
+  ['coastline', { organization }],
+  ['robotics', { tags: ['Robotics'] }],
+  ['stipend', { description: 'Includes a monthly stipend.' }],
+  ['Kech', { city: 'turbat' }],
+  ['تربت', { city: 'turbat' }],
+  ['\u0643وئٹہ', { title: 'کوئٹہ میں ملازمت' }],
+  ['کُوئِٹہ', { title: 'کوئٹہ میں ملازمت' }],
+  ['2027', { title: 'داخلے ۲۰۲۷' }],
+  ['  turbat,  "TEACHER" ', { title: 'Teacher', city: 'turbat' }],
+])('finds %s', (query, overrides) => {
+  const expected = buildPlainOpportunity(overrides);
+
+  expect(searchOpportunities([buildPlainOpportunity({}), expected], query)).toEqual([expected]);
+});
+
+it.each([
+  ['C++', { title: 'Civil engineering course' }],
+  ['Kech', { title: 'Tech fair' }],
+  ['teacher turbat', { title: 'Teacher' }],
+  ['%%', {}],
+])('does not match %s with %j', (query, overrides) => {
+  expect(searchOpportunities([buildPlainOpportunity(overrides)], query)).toEqual([]);
+});
+
+it('ranks a title match above a description match', () => {
+  const descriptionMatch = buildPlainOpportunity({ description: 'For a nurse.' });
+  const titleMatch = buildPlainOpportunity({ title: 'Nurse' });
+
+  expect(searchOpportunities([descriptionMatch, titleMatch], 'nurse')).toEqual([
+    titleMatch,
+    descriptionMatch,
+  ]);
+});

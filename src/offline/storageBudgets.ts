@@ -1,0 +1,5 @@
+// Android's AsyncStorage holds 6 MiB in total and cannot read a value over 2 MiB. What these
+// budgets leave is for drafts, preferences, the save queue and SQLite's own pages.
+export const OPPORTUNITY_CACHE_BUDGET_BYTES = 4_000_000;
+export const ACCOUNT_QUERY_BUDGET_BYTES = 1_200_000;
+export const PUBLIC_QUERY_BUDGET_BYTES = 300_000;
