@@ -6,7 +6,7 @@ export interface TestLogin {
 
 export const clientId = 'dareecha-app';
 
-/** The PIN of every seeded user; `dev/seed/data/users.json` holds the same value. */
+/** The PIN of every seeded user that has an ID. */
 export const testPin = '1234';
 
 export const testLogins: readonly TestLogin[] = [

@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const rootDirectory = path.resolve(__dirname, '../..');
+export const devDirectory = path.join(rootDirectory, 'dev');
+export const serverDirectory = path.join(rootDirectory, 'server');
