@@ -36,6 +36,7 @@ def upgrade() -> None:
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("pin_hash", sa.Text(), nullable=True),
+        sa.Column("pin_version", sa.Integer(), server_default="0", nullable=False),
         sa.Column("pin_failed_count", sa.Integer(), nullable=False),
         sa.Column("pin_locked_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("posting_rules_accepted_at", sa.DateTime(timezone=True), nullable=True),
