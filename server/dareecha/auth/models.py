@@ -23,6 +23,8 @@ class User(Base):
     created_at: Mapped[CreationTime]
     # A bcrypt string, which carries its own salt.
     pin_hash: Mapped[str | None]
+    # Incremented by a PIN change or reset, which invalidates earlier PIN tokens.
+    pin_version: Mapped[int] = mapped_column(default=0, server_default="0")
     pin_failed_count: Mapped[int] = mapped_column(default=0)
     pin_locked_until: Mapped[datetime | None]
     posting_rules_accepted_at: Mapped[datetime | None]

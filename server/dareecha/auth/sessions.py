@@ -3,36 +3,41 @@
 from datetime import timedelta
 from uuid import UUID
 
-import jwt
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.auth.models import User, UserSession
+from dareecha.auth.signing import decode_token, encode_token
 from dareecha.clock import get_current_time
 from dareecha.errors import UnauthorizedError
 from dareecha.settings import Settings
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 LAST_USED_UPDATE_INTERVAL = timedelta(days=1)
-TOKEN_ALGORITHM = "HS256"
 SESSION_AUDIENCE = "session"
 
 
-async def create_session_token(session: AsyncSession, *, settings: Settings, user: User) -> str:
+async def create_user_session(session: AsyncSession, *, user: User) -> UserSession:
     user_session = UserSession(user_id=user.id)
     session.add(user_session)
     await session.flush()
-    claims = {"sid": str(user_session.id), "aud": SESSION_AUDIENCE}
-    return jwt.encode(claims, settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+    return user_session
+
+
+def encode_session_token(*, settings: Settings, user_session: UserSession) -> str:
+    return encode_token({"sid": str(user_session.id)}, settings=settings, audience=SESSION_AUDIENCE)
+
+
+async def create_session_token(session: AsyncSession, *, settings: Settings, user: User) -> str:
+    user_session = await create_user_session(session, user=user)
+    return encode_session_token(settings=settings, user_session=user_session)
 
 
 async def authenticate_token(
     session: AsyncSession, *, settings: Settings, token: str
 ) -> UserSession:
-    secret = settings.session_secret.get_secret_value()
-    try:
-        claims = jwt.decode(token, secret, [TOKEN_ALGORITHM], audience=SESSION_AUDIENCE)
-    except jwt.InvalidTokenError as error:
-        raise UnauthorizedError("session token is invalid") from error
+    claims = decode_token(token, settings=settings, audience=SESSION_AUDIENCE)
+    if claims is None:
+        raise UnauthorizedError("session token is invalid")
 
     now = get_current_time()
     user_session = await session.get(UserSession, UUID(claims["sid"]))
