@@ -1,0 +1,85 @@
+"""Picks the deadline, start date and end date of a post."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+from datetime import date
+
+from dareecha.parsing.date_mentions import (
+    DateMention,
+    WrittenDate,
+    list_date_mentions,
+    resolve_date,
+)
+from dareecha.parsing.date_roles import DateRole, classify_date
+from dareecha.parsing.folding import split_sentences
+from dareecha.parsing.links import remove_links
+
+_MAX_CUE_DISTANCE = 120
+_MAX_HEADING_LENGTH = 60
+# More dates than this in one role make a timetable, from which no single date can be chosen.
+_MAX_DATES_PER_ROLE = 6
+
+
+@dataclass(frozen=True)
+class PostDates:
+    deadline: date | None
+    start_date: date | None
+    end_date: date | None
+
+
+def extract_dates(text: str, *, today: date) -> PostDates:
+    """Return each date that `text` states unambiguously; a past deadline is omitted."""
+    mentions: dict[DateRole, list[DateMention]] = {role: [] for role in DateRole}
+    for role, mention in _classify_mentions(text):
+        mentions[role].append(mention)
+
+    deadlines = mentions[DateRole.EXTENDED_DEADLINE] or mentions[DateRole.DEADLINE]
+    deadline = _resolve_unique({mention.last for mention in deadlines}, earliest=today)
+    starts = {_get_range_start(mention, today) for mention in mentions[DateRole.START]}
+    start_date = _resolve_unique(starts, earliest=today)
+    ends = {mention.last for mention in mentions[DateRole.START] if mention.first}
+    ends |= {mention.last for mention in mentions[DateRole.END]}
+    end_date = _resolve_unique(ends, earliest=start_date or today)
+    return PostDates(deadline, start_date, end_date)
+
+
+def _classify_mentions(text: str) -> Iterator[tuple[DateRole, DateMention]]:
+    heading = ""
+    for sentence in split_sentences(remove_links(text)):
+        mentions = list_date_mentions(sentence)
+        for index, mention in enumerate(mentions):
+            previous_end = mentions[index - 1].end if index else 0
+            next_start = mentions[index + 1].start if index + 1 < len(mentions) else len(sentence)
+            before = sentence[max(previous_end, mention.start - _MAX_CUE_DISTANCE) : mention.start]
+            after = sentence[mention.end : min(next_start, mention.end + _MAX_CUE_DISTANCE)]
+            if index == 0 and _is_date_prefix(before):
+                before = f"{heading} {before}"
+            yield classify_date(before, after, is_range=mention.first is not None), mention
+        heading = sentence if not mentions and _is_heading(sentence) else ""
+
+
+def _is_date_prefix(text: str) -> bool:
+    word = text.strip(" •-,")
+    return not word or (word.isalpha() and word.endswith("day"))
+
+
+def _is_heading(sentence: str) -> bool:
+    has_own_value = bool(sentence.partition(":")[2].strip(" -"))
+    return len(sentence) <= _MAX_HEADING_LENGTH and not has_own_value
+
+
+def _get_range_start(mention: DateMention, today: date) -> WrittenDate:
+    """Return the first date of `mention`, taking a missing year from its last date."""
+    if mention.first is None or mention.first.year is not None:
+        return mention.first or mention.last
+    if mention.last.year is None or mention.last.year > today.year:
+        return mention.first
+    return replace(mention.first, year=mention.last.year)
+
+
+def _resolve_unique(written_dates: set[WrittenDate], *, earliest: date) -> date | None:
+    if len(written_dates) > _MAX_DATES_PER_ROLE:
+        return None
+    dates = {resolve_date(written_date, earliest=earliest) for written_date in written_dates}
+    unique_date = dates.pop() if len(dates) == 1 else None
+    return unique_date if unique_date and unique_date >= earliest else None
