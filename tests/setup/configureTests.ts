@@ -12,19 +12,9 @@ require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 15_000 });
 
-function getRenderedRoot() {
-  try {
-    return screen.UNSAFE_root;
-  } catch {
-    // The getter throws when the test rendered nothing or has unmounted.
-    return null;
-  }
-}
-
 afterEach(async () => {
   try {
-    const root = getRenderedRoot();
-    if (root) expectLabelledControls(root);
+    if (!screen.isDetached && screen.toJSON() !== null) expectLabelledControls(screen.UNSAFE_root);
   } finally {
     jest.useRealTimers();
     await cleanupAsync();

@@ -4,10 +4,12 @@ for (const [name, value] of Object.entries(globalThis.nodeGlobals)) {
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
+// The addition goes on the mock module itself, because expo-router's testing library installs it too.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -1,8 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { render, renderHook } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Toast from 'react-native-toast-message';
 
+import { ToastHost } from '@/components/ui/ToastHost';
 import { createAppProviders } from '@/createAppProviders';
 
 import { flushEffects, prepareLaunch } from './prepareLaunch';
@@ -14,7 +14,7 @@ function createWrapper(services) {
       <AppProviders>
         <GestureHandlerRootView>
           <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-          <Toast />
+          <ToastHost />
         </GestureHandlerRootView>
       </AppProviders>
     );
