@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from dareecha.models import Base, PrimaryId, build_enum_check
 from dareecha.profiles.enums import EducationLevel, Gender
 
+HANDLE_INDEX_NAME = "uq_profiles_lower_handle"
+
 
 class Education(Base):
     __tablename__ = "education_entries"
@@ -34,7 +36,7 @@ class Profile(Base):
         build_enum_check("gender", Gender),
         CheckConstraint("handle ~ '^[A-Za-z0-9_]{3,20}$'", name="handle_format"),
         CheckConstraint("char_length(public_code) = 8", name="public_code_length"),
-        Index("uq_profiles_lower_handle", text("lower(handle)"), unique=True),
+        Index(HANDLE_INDEX_NAME, text("lower(handle)"), unique=True),
     )
 
     user_id: Mapped[UUID] = mapped_column(
