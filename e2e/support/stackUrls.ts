@@ -1,0 +1,11 @@
+export interface StackUrls {
+  previewUrl: string;
+  apiUrl: string;
+  issuerUrl: string;
+}
+
+export function getStackUrls(): StackUrls {
+  const { E2E_STACK_URLS: json } = process.env;
+  if (!json) throw new Error('E2E_STACK_URLS is not set; globalSetup has not run');
+  return JSON.parse(json) as StackUrls;
+}

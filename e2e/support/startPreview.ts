@@ -1,0 +1,45 @@
+import execa from 'execa';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import serveHandler from 'serve-handler';
+
+import { rootDirectory } from '../../dev/stack/paths';
+
+export interface Preview {
+  url: string;
+  stop: () => Promise<void>;
+}
+
+/** Exports the dev entry for the browser and serves it on a free loopback port. */
+export async function startPreview(): Promise<Preview> {
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'dareecha-preview-'));
+  await execa(
+    'expo',
+    ['export', 'dev', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    {
+      cwd: rootDirectory,
+      preferLocal: true,
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
+
+  const server = createServer((request, response) => {
+    void serveHandler(request, response, {
+      public: outputDirectory,
+      rewrites: [{ source: '**', destination: '/index.html' }],
+    });
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  async function stop(): Promise<void> {
+    server.closeAllConnections();
+    server.close();
+    await rm(outputDirectory, { recursive: true });
+  }
+
+  return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, stop };
+}
