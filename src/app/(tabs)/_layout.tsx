@@ -1,0 +1,15 @@
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { TabBar } from '@/components/navigation/TabBar';
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="saved" />
+      <Tabs.Screen name="organizations" />
+      <Tabs.Screen name="id" />
+    </Tabs>
+  );
+}

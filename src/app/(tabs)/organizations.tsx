@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, TabHeader } from '@/components/ui';
+
+export default function OrganizationsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('tabs.organizations')} />} />;
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+/** One horizontally scrolling line of chips; spans the screen and includes its side margins. */
+export function ChipRow({ style, ...scrollProps }: ScrollViewProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...scrollProps}
+      style={[styles.row, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});
