@@ -63,7 +63,7 @@ function markServerUnreachable(): void {
 
 async function probeHealth(signal: AbortSignal): Promise<void> {
   const response = await client.instance
-    .head(HEALTH_PATH, { timeout: HEALTH_TIMEOUT_MS, signal })
+    .head(HEALTH_PATH, { baseURL: client.getConfig().baseURL, timeout: HEALTH_TIMEOUT_MS, signal })
     .catch(() => null);
   if (signal.aborted) return;
   activeProbe = undefined;
