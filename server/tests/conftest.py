@@ -9,9 +9,9 @@ from sqlalchemy import event
 from dareecha.auth.sessions import create_session_token
 from dareecha.main import create_app
 from dareecha.migrations.runner import upgrade_database
-from dareecha.settings import Settings
 from dareecha.tables import metadata
-from tests.databases import create_temporary_database
+from devtools.databases import create_temporary_database
+from devtools.settings import build_test_settings
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -32,14 +32,8 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def settings(database_url, tmp_path_factory):
-    return Settings(
-        database_url=database_url,
-        public_base_url="https://dareecha.example.org",
-        session_secret="test-session-secret-of-32-characters",
-        pin_pepper="test-pin-pepper-of-at-least-32-characters",
-        oidc_issuer="http://127.0.0.1:1",
-        oidc_client_id="dareecha-app",
-        media_directory=tmp_path_factory.mktemp("media"),
+    return build_test_settings(
+        database_url=database_url, media_directory=tmp_path_factory.mktemp("media")
     )
 
 

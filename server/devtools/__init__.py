@@ -1,0 +1,1 @@
+"""Support code of the tests and benchmarks. Not part of the wheel."""
