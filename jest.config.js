@@ -1,10 +1,22 @@
+// UTC-5 is ten hours behind Pakistan, so a date that passes through local time shifts visibly.
+process.env.TZ = 'America/Lima';
+
 const platforms = ['ios', 'android'];
 
 function createProject(platform, overrides) {
   // Jest accepts `watchPlugins` only at the top level of its configuration.
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, { caller }] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
+    transform: {
+      // The app's own source goes through React Compiler, as it does in a release.
+      '^(?!.*(/node_modules/|\\.test\\.)).*/src/.*\\.tsx?$': [
+        'babel-jest',
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
+      ...preset.transform,
+    },
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests', '<rootDir>/scripts'],
     modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
     moduleNameMapper: {
@@ -41,7 +53,7 @@ module.exports = {
     createProject(platform, {
       displayName: `acceptance-${platform}`,
       testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
-      globalSetup: `<rootDir>/tests/acceptance/support/globalSetup.js`,
+      globalSetup: '<rootDir>/tests/acceptance/support/globalSetup.js',
       globalTeardown: '<rootDir>/tests/acceptance/support/globalTeardown.js',
     }),
   ]),

@@ -38,7 +38,7 @@ async function exportBundles(): Promise<ExportMetadata> {
   await execa('expo', canCompileBytecode ? args : [...args, '--no-bytecode'], {
     cwd: rootDirectory,
     preferLocal: true,
-    env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: 'https://api.example.org' },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: 'https://api.example.org' },
   });
   return readExportedJson<ExportMetadata>('metadata.json');
 }

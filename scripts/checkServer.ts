@@ -8,7 +8,11 @@ import { runScript } from './runScript';
 const ruffTargets = ['--config', 'pyproject.toml', '.', '../dev/seed'];
 
 async function runModule(args: string[], env: Record<string, string> = {}): Promise<void> {
-  await execa(getPythonPath(), ['-m', ...args], { cwd: serverDirectory, env, stdio: 'inherit' });
+  await execa(getPythonPath(), ['-m', ...args], {
+    cwd: serverDirectory,
+    env: { ...process.env, ...env },
+    stdio: 'inherit',
+  });
 }
 
 /** Fails when the models differ from the schema that the migrations build. */
