@@ -1,9 +1,12 @@
 """File names and URLs of stored images. Every image is stored as two JPEG files."""
 
+import re
 from typing import Literal
 from uuid import UUID
 
 ImageSize = Literal["display", "thumbnail"]
+
+FILE_NAME_PATTERN = re.compile(r"[0-9a-f]{32}-(display|thumbnail)\.jpg")
 
 
 def build_file_name(image_id: UUID, size: ImageSize) -> str:
