@@ -27,6 +27,7 @@ void i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
+  showSupportNotice: false,
   // Values are rendered as native text, never as HTML.
   interpolation: { escapeValue: false },
 });

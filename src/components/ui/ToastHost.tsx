@@ -26,6 +26,7 @@ export function ToastHost(): ReactElement {
     <View style={[styles.host, { bottom: Math.max(bottom, keyboardHeight) }]}>
       <Toast
         config={toastConfig}
+        type="message"
         position="bottom"
         bottomOffset={BOTTOM_BAR_CLEARANCE}
         avoidKeyboard={false}

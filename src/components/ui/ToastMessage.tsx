@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { themes } from '@/constants/theme';
-import { radius, spacing } from '@/constants/theme';
+import { themes, radius, spacing } from '@/constants/theme';
 import { hideToast, type ToastOptions } from '@/utils/toast';
 
 import { Icon } from './Icon';
