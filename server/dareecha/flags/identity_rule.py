@@ -1,5 +1,7 @@
 """Detects a request for a secret code, or for an identity card image over chat."""
 
+from itertools import pairwise
+
 from dareecha.flags.negation import list_request_sentences
 from dareecha.parsing.contacts import MOBILE_NUMBER
 from dareecha.parsing.folding import compile_terms, fold_text
@@ -17,6 +19,10 @@ _SECRET = compile_terms(
     r"(?:atm|debit|credit) card (?:number|details|photo)|jo code|code (?:aye|aaye|ayega|aayega)",
     r"او ?ٹی ?پی|پاس ?ورڈ|پن کوڈ|(?:تصدیقی|(?:آنے|ہونے) والا|جو) کوڈ",
 )
+_INCOMING_CODE = compile_terms(r"(?:receive|get) (?:an?|the) (?:\S{1,12} )?(?:code|otp)")
+_DISCLOSE_IT = compile_terms(
+    r"(?:send|share|forward|tell|give) (?:us )?(?:it|(?:that|the|this) code)"
+)
 _IDENTITY_CARD = compile_terms(
     r"cnic|nic|id card|identity card|b-?form|shanakhti card|شناختی کارڈ|ب فارم"
 )
@@ -33,7 +39,13 @@ _APPLICATION_DOCUMENT = compile_terms(
 def find_identity_request(text: str) -> str | None:
     """Return the first sentence of `text` that asks for a secret or an identity card image."""
     sentences = list_request_sentences(text)
-    return next((s for s in sentences if _is_identity_request(fold_text(s))), None)
+    for previous_sentence, sentence in pairwise(["", *sentences]):
+        if _is_identity_request(fold_text(sentence)):
+            return sentence
+        passage = f"{previous_sentence} {sentence}".strip()
+        if _DISCLOSE_IT.search(fold_text(sentence)) and _INCOMING_CODE.search(fold_text(passage)):
+            return passage
+    return None
 
 
 def _is_identity_request(sentence: str) -> bool:

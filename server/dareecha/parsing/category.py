@@ -28,20 +28,24 @@ _GOVERNMENT_PROGRAM = compile_terms(
     r"(?:وزیر ?اعظم|وزیر ?اعلی\S?|حکومت|سرکاری)[^\n]{0,60}(?:ا?سکیم|پروگرام|قرضہ?)",
     r"انکم سپورٹ|احساس پروگرام|لیپ ٹاپ ا?سکیم",
 )
+_PAY_GRADE = compile_terms(r"bp?s[- ]?\d\d?")
 _VACANCY = compile_terms(
+    _PAY_GRADE.pattern,
     r"vacanc(?:y|ies)|vacant|hiring|recruitment|jobs?(?! (?:fair|skills|readiness|search|ready))",
-    r"posts? of|bp?s[- ]?\d\d?|naukri(?:yan)?|mulazmat|a+sami(?:yan)?",
+    r"posts? of|naukri(?:yan)?|mulazmat|a+sami(?:yan)?",
     r"آسامی(?:اں|وں)?|ملازمت(?:یں|وں)?|نوکری(?:اں)?|بھرتی(?:اں)?",
 )
 _TRAINING = compile_terms(
-    r"workshops?|trainings?|boot ?camps?|courses?|masterclass|classes|summer school|tarbiy?at",
+    r"workshops?|trainings?|(?:boot|coding|summer|winter|skills) ?camps?|courses?",
+    r"masterclass|classes|summer school|tarbiy?at",
     r"تربیت(?:ی)?|ٹریننگ|ورکشاپ|کورسز?|کلاسز",
 )
 _STAFF_REQUEST = compile_terms(
     rf"{_ROLE}s?|staff|positions?|required|needed|wanted|zar(?:oo|u)rat|درکار|ضرورت"
 )
 _TOPIC_ROLE = compile_terms(
-    rf"(?:scholarships?|internships?|volunteers?|training|workshop|course|program(?:me)?) {_ROLE}s?"
+    rf"(?:scholarships?|internships?|volunteers?|training|workshop|course|program(?:me)?) {_ROLE}s?",
+    rf"(?<!volunteer ){_ROLE}s? (?:required|needed|wanted)",
 )
 
 # The first matching rule wins: "Interns required" is an internship, "Training Officer" a job.
@@ -63,9 +67,10 @@ _BODY_RULES = tuple(rule for rule in _TITLE_RULES if rule[0] is not _STAFF_REQUE
 def extract_category(title: str | None, text: str) -> Category | None:
     """Return the category that `title` names, or else the only one that `text` names."""
     folded_title = fold_text(title or "")
+    folded_text = remove_links(text)
     for pattern, category in _TITLE_RULES:
         if pattern.search(folded_title):
-            return category
-    folded_text = remove_links(text)
+            is_program_job = pattern is _GOVERNMENT_PROGRAM and _PAY_GRADE.search(folded_text)
+            return Category.JOB if is_program_job else category
     categories = {category for pattern, category in _BODY_RULES if pattern.search(folded_text)}
     return categories.pop() if len(categories) == 1 else None

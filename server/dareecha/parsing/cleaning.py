@@ -10,7 +10,10 @@ from dareecha.parsing.folding import compile_pattern, fold_text
 _MAX_COMBINING_RUN_LENGTH = 4
 _INVISIBLE_CATEGORIES = frozenset({"Cc", "Cf", "Cs", "Co", "Me"})
 _EMOJI_CATEGORIES = frozenset({"So", "Cn"})
+_TEXT_SYMBOL = re.compile("[°℃℉№\u060e-\u060f\u3380-\u33df]")
 _EMOJI_COMPONENT = re.compile("[0-9#*]\ufe0f?\u20e3|[\ufe00-\ufe0f\U0001f3fb-\U0001f3ff‼⁉ℹ→⇒⤵↔]")
+# NFKC would expand a word ligature such as U+FDFA to as many as 18 characters.
+_OUTSIDE_WORD_LIGATURES = re.compile("[^\ufdfa\ufdfb]+")
 _URDU_NON_JOINER = re.compile("(?<=[ء-ے])\u200c(?=[ء-ے])")
 _CHAT_EXPORT_PREFIX = re.compile(
     r"^\[?(?:\d{1,2}/\d{1,2}(?:/\d{2,4})?, \d{1,2}:\d\d(?::\d\d)?(?: ?[ap]m)?"
@@ -40,7 +43,8 @@ def normalize_characters(line: str) -> str:
     """Return `line` in NFKC with single spaces and without emoji or invisible characters."""
     line = _URDU_NON_JOINER.sub(" ", _EMOJI_COMPONENT.sub(" ", line))
     line = _truncate_combining_runs("".join(map(_replace_character, line)))
-    return " ".join(unicodedata.normalize("NFKC", line).split())
+    line = _OUTSIDE_WORD_LIGATURES.sub(lambda run: unicodedata.normalize("NFKC", run[0]), line)
+    return " ".join(line.split())
 
 
 def _clean_line(line: str) -> str:
@@ -53,7 +57,8 @@ def _clean_line(line: str) -> str:
 
 def _replace_character(character: str) -> str:
     category = unicodedata.category(character)
-    if character.isspace() or category in _EMOJI_CATEGORIES:
+    is_emoji = category in _EMOJI_CATEGORIES and not _TEXT_SYMBOL.match(character)
+    if is_emoji or character.isspace():
         return " "
     is_tatweel = character == "\u0640"
     return "" if category in _INVISIBLE_CATEGORIES or is_tatweel else character

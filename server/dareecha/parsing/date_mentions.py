@@ -78,13 +78,13 @@ def list_date_mentions(sentence: str) -> list[DateMention]:
     return mentions
 
 
-def resolve_date(written_date: WrittenDate, *, earliest: date) -> date | None:
-    """Return the calendar date; a year-less one is its next occurrence from `earliest`."""
+def resolve_date(written_date: WrittenDate, *, anchor: date) -> date | None:
+    """Return the calendar date; a year-less one is its next occurrence from `anchor`."""
     if written_date.year is not None:
         return _parse_date(written_date, written_date.year)
-    for year in (earliest.year, earliest.year + 1):
+    for year in (anchor.year, anchor.year + 1):
         candidate = _parse_date(written_date, year)
-        if candidate and earliest <= candidate <= earliest + _MAX_YEARLESS_DISTANCE:
+        if candidate and anchor <= candidate <= anchor + _MAX_YEARLESS_DISTANCE:
             return candidate
     return None
 

@@ -9,13 +9,14 @@ class DateRole(Enum):
     DEADLINE = auto()
     EXTENDED_DEADLINE = auto()
     APPLICATION_OPENING = auto()
+    PUBLICATION = auto()
     START = auto()
     END = auto()
     OTHER = auto()
 
 
 _DEADLINE_TERM = (
-    r"last date|last day (?:to|for)|closing date|due date|dead ?line"
+    r"last date|last day (?:to|for)|closing(?: date)?(?! ceremony)|due date|dead ?line"
     r"|a+kh[ie]?ri (?:tar(?:ee|i)kh|date)|آخری تاریخ|لاسٹ ڈیٹ"
 )
 _APPLICATION_TERM = (
@@ -26,8 +27,12 @@ _APPLICATION_TERM = (
 _FEE_TERM = r"fees?|challan|payment|فیس|چالان"
 _APPLICATION = compile_terms(_APPLICATION_TERM)
 _FEE = compile_terms(_FEE_TERM)
+_SECONDARY_STAGE = compile_terms(
+    r"early[- ]bird|(?:shortlisted|selected) (?:candidates|applicants)"
+)
 _EXTENSION = compile_terms(
-    r"extended|extension|revised|new (?:last date|deadline)|توسیع|بڑھا|barha"
+    r"extended (?:from|to|till|until|up ?to)|(?:date|deadline) (?:\w{1,4} ){0,2}extended",
+    r"(?:extended|revised|new) (?:last date|closing date|deadline|date)|توسیع|بڑھا|barha",
 )
 _SUPERSEDED = compile_terms(r"old|previous(?:ly)?|original(?:ly)?|earlier|was|instead of|سابقہ")
 _SUPERSEDED_AFTER = compile_pattern(r" (?:سے بڑھا|کی بجائے|کے بجائے|se barha)")
@@ -43,12 +48,15 @@ _CUES_BEFORE = {
     DateRole.START: compile_terms(
         r"start(?:s|ing)?(?: date)?|begin(?:s|ning)?|commenc\w{1,5}(?: date)?|joining(?: date)?",
         r"(?:event|workshop|training|course|program(?:me)?|competition) dates?|held|runs?",
+        r"(?:class(?:es)?|sessions?) from|event(?= ?:)",
         r"duration|when|^\W{0,2}(?:dates?|تاریخ)(?: (?:&|and) time)?(?= ?[:-])|آغاز|دورانیہ",
     ),
     DateRole.END: compile_terms(r"end(?:s|ing)?(?: date)?|concludes?|اختتام"),
+    DateRole.PUBLICATION: compile_terms(r"posted|published|dated|advertise\w{1,4}|اشاعت"),
     DateRole.OTHER: compile_terms(
-        r"posted|published|dated|advertise\w{1,4}|tests?|exams?|interviews?|results?|born|birth",
-        r"age|established|announced?|shortlist\w{0,3}|notified|ٹیسٹ|انٹرویو|نتائج|عمر|اشاعت",
+        r"(?:tests?|exams?|interviews?)(?: (?:will |shall )?(?:be held|start|begin))?",
+        r"results?|born|birth|age|years old|established|announced?|notified|graduated?",
+        r"completed? (?:\w{1,8} )?degree|ٹیسٹ|انٹرویو|نتائج|عمر",
     ),
 }
 
@@ -57,7 +65,8 @@ def classify_date(before: str, after: str, *, is_range: bool) -> DateRole:
     """Return the role of a date, given the folded text `before` and `after` it."""
     cue_role = _find_nearest_cue(before)
     is_application = _APPLICATION.search(before) is not None
-    if _SUPERSEDED_AFTER.match(after) or (_FEE.search(before) and not is_application):
+    is_fee_date = _FEE.search(before) is not None and not is_application
+    if is_fee_date or _SECONDARY_STAGE.search(before) or _SUPERSEDED_AFTER.match(after):
         return DateRole.OTHER
     if _EXTENSION.search(before) and cue_role in (None, DateRole.DEADLINE):
         is_old_date = before.endswith("from ") and not is_range

@@ -14,7 +14,7 @@ from dareecha.parsing.date_roles import DateRole, classify_date
 from dareecha.parsing.folding import split_sentences
 from dareecha.parsing.links import remove_links
 
-_MAX_CUE_DISTANCE = 120
+_MAX_CUE_DISTANCE = 240
 _MAX_HEADING_LENGTH = 60
 # More dates than this in one role make a timetable, from which no single date can be chosen.
 _MAX_DATES_PER_ROLE = 6
@@ -33,13 +33,19 @@ def extract_dates(text: str, *, today: date) -> PostDates:
     for role, mention in _classify_mentions(text):
         mentions[role].append(mention)
 
+    # A year-less date follows the date of the post, which may be years old.
+    publications = {item.last for item in mentions[DateRole.PUBLICATION] if item.last.year}
+    posted_on = min(_resolve_unique(publications, anchor=today, earliest=date.min) or today, today)
+
     deadlines = mentions[DateRole.EXTENDED_DEADLINE] or mentions[DateRole.DEADLINE]
-    deadline = _resolve_unique({mention.last for mention in deadlines}, earliest=today)
+    deadline = _resolve_unique(
+        {mention.last for mention in deadlines}, anchor=posted_on, earliest=today
+    )
     starts = {_get_range_start(mention, today) for mention in mentions[DateRole.START]}
-    start_date = _resolve_unique(starts, earliest=today)
+    start_date = _resolve_unique(starts, anchor=posted_on, earliest=today)
     ends = {mention.last for mention in mentions[DateRole.START] if mention.first}
     ends |= {mention.last for mention in mentions[DateRole.END]}
-    end_date = _resolve_unique(ends, earliest=start_date or today)
+    end_date = _resolve_unique(ends, anchor=start_date or posted_on, earliest=start_date or today)
     return PostDates(deadline, start_date, end_date)
 
 
@@ -77,9 +83,11 @@ def _get_range_start(mention: DateMention, today: date) -> WrittenDate:
     return replace(mention.first, year=mention.last.year)
 
 
-def _resolve_unique(written_dates: set[WrittenDate], *, earliest: date) -> date | None:
+def _resolve_unique(
+    written_dates: set[WrittenDate], *, anchor: date, earliest: date
+) -> date | None:
     if len(written_dates) > _MAX_DATES_PER_ROLE:
         return None
-    dates = {resolve_date(written_date, earliest=earliest) for written_date in written_dates}
+    dates = {resolve_date(written_date, anchor=anchor) for written_date in written_dates}
     unique_date = dates.pop() if len(dates) == 1 else None
     return unique_date if unique_date and unique_date >= earliest else None

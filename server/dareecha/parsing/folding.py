@@ -32,12 +32,16 @@ def compile_terms(*alternatives: str) -> re.Pattern[str]:
     return compile_pattern(rf"(?<!\w)(?:{'|'.join(alternatives)})(?!\w)")
 
 
+def split_text(text: str, boundary: re.Pattern[str]) -> list[str]:
+    """Split the original `text` wherever `boundary` matches its folded form."""
+    parts = []
+    start = 0
+    for match in boundary.finditer(fold_text(text)):
+        parts.append(text[start : match.start()].strip())
+        start = match.end()
+    return [*parts, text[start:].strip()]
+
+
 def split_sentences(text: str) -> list[str]:
     """Split `text` at line ends and sentence punctuation, dropping empty sentences."""
-    sentences = []
-    start = 0
-    for boundary in _SENTENCE_BOUNDARY.finditer(fold_text(text)):
-        sentences.append(text[start : boundary.start()].strip())
-        start = boundary.end()
-    sentences.append(text[start:].strip())
-    return [sentence for sentence in sentences if sentence]
+    return [sentence for sentence in split_text(text, _SENTENCE_BOUNDARY) if sentence]

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass, field
 from enum import Enum, auto
 
-from dareecha.parsing.folding import compile_pattern, fold_text
+from dareecha.parsing.folding import compile_pattern, fold_text, split_text
 
 
 class Label(Enum):
@@ -30,7 +30,7 @@ _LABEL_TERMS = {
     Label.CRITERION: r"age(?: limit)?|domicile|experience|gender|umar|tajurba"
     r"|عمر(?: کی حد)?|ڈومیسائل|تجربہ",
     Label.BENEFITS: r"benefits?|perks(?: (?:and|&) benefits)?|(?:monthly )?(?:stipend|salary)"
-    r"|salary (?:package|range)|pay|(?:cash )?prizes?|awards?|coverage|what we offer"
+    r"|salary (?:package|range)|pay|(?:cash )?prizes?|awards?|coverage|funding|what we offer"
     r"|what you(?:'ll| will)? get|tankh(?:w)?ah?|فوائد|مراعات|سہولیات|تنخواہ|وظیفہ|انعام(?:ات)?",
     Label.LOCATION: r"(?:job |work )?locations?|venue|city|district|duty station|where"
     r"|place(?: of (?:posting|work|duty))?|based in|jagah|ma?uqam|maqam"
@@ -46,9 +46,15 @@ _LABEL_TERMS = {
 }
 _BULLET = r"(?:[•·\-] ?|\d{1,2}[.)] )?"
 _LABEL_PATTERNS = {
-    label: compile_pattern(rf"{_BULLET}(?:{terms})(?: ?[:?=][-:]? ?| ?- | ?-?$)")
+    label: compile_pattern(rf"{_BULLET}(?:{terms})(?: ?[:?=۔][-:]? ?| ?- | ?-?$)")
     for label, terms in _LABEL_TERMS.items()
 }
+# These labels are clear without a separator, unless the next word continues a sentence.
+_BARE_LABEL = compile_pattern(
+    r"(?:eligibility(?: criteria)?|qualification|benefits|location|venue|اہلیت|مقام) "
+    r"(?!(?:of|is|are|will|for|and|to|in|criteria|required|includes?|کا|کی|کے|پر|اور)\b)"
+)
+_LINE_BOUNDARY = compile_pattern(r"\n| \| |(?<!\d)(?<!\bno)[.۔] (?=[^\W\d][\w ]{1,24}: )")
 _UNKNOWN_LABEL = re.compile(r"[^\W\d][^:]{1,40}:(?!//)")
 _LIST_ITEM = re.compile(r"[•·\-]|\d{1,2}[.)] ")
 _CALL_TO_ACTION = compile_pattern(
@@ -79,7 +85,7 @@ def split_sections(text: str) -> list[Section]:
     """Return the sections of `text`; a label alone on its line owns the lines below it."""
     sections: list[Section] = []
     open_section: Section | None = None
-    for line in re.split(r"\n| \| ", text):
+    for line in split_text(text, _LINE_BOUNDARY):
         if not line:
             open_section = None if open_section and open_section.lines else open_section
             continue
@@ -110,6 +116,8 @@ def _parse_line(line: str) -> Section:
             value = line[match.end() :].strip()
             heading = line[: match.end()].strip()
             return Section(label, heading, [value] if value else [], is_block=not value)
+    if match := _BARE_LABEL.match(folded_line):
+        return _parse_line(f"{line[: match.end() - 1]}: {line[match.end() :]}")
     return Section(None, lines=[line])
 
 

@@ -7,7 +7,10 @@ from dareecha.parsing.folding import compile_terms, fold_text
 
 _MAX_CUE_DISTANCE = 80
 _HOST = r"(?:[a-z0-9-]{1,63}\.){1,6}"
-_BARE_SUFFIXES = r"com|org|net|edu|gov|pk|info|io|co|ly|gle|gl|gd|gy|cc|me|ee|xyz|site|online|top"
+# A suffix that is also a word needs a path: "Send CV.Online test follows" holds no link.
+_BARE_SUFFIXES = (
+    r"com|org|net|edu|gov|pk|io|xyz|(?:ly|gle|gl|gd|gy|cc|ee|at|id|co|me|info|online)(?=/)"
+)
 _TAIL = r"[!#-;=?-\[\]_a-z~]*"
 _LINK = re.compile(
     rf"(?<![a-z0-9@/-])(?:https?://[a-z0-9]{_TAIL}"

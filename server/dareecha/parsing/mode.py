@@ -25,7 +25,8 @@ _TEXT_PATTERNS = {
         rf"hybrid(?: mode| format| {_ACTIVITY}|(?=[,.)\n]|$))|ہائبرڈ|(?:{_BOTH}) {_ACTIVITY}"
     ),
     Mode.ONLINE: compile_terms(
-        rf"{_NOT_APPLYING}(?:on-?line|آن ?لائن){_GAP} {_ACTIVITY}|(?:virtual|remote) {_ACTIVITY}",
+        rf"^[^\n]{{0,120}}?{_NOT_APPLYING}(?:on-?line|آن ?لائن){_GAP} {_ACTIVITY}",
+        rf"{_NOT_APPLYING}(?<!of ){_ONLINE} {_ACTIVITY}(?! (?:experience|portal))",
         rf"(?:held|conducted|delivered|fully|100%|{_ACTIVITY} (?:is|are|will be)) {_ONLINE}",
         rf"(?:^|(?<=[\n(])){_ONLINE}(?=[,)\n]|$)",
         r"webinar|(?:on|via|over) (?:zoom|google meet)|(?:work|earn\b[^\n]{0,20}) from home",

@@ -2,9 +2,9 @@
 
 from datetime import date
 
-from pydantic_core import PydanticCustomError
+from pydantic import TypeAdapter, ValidationError
 
-from dareecha.fields import normalize_https_url
+from dareecha.fields import HttpsUrl
 from dareecha.parsing.category import extract_category
 from dareecha.parsing.cleaning import clean_text
 from dareecha.parsing.contacts import extract_contact
@@ -15,24 +15,28 @@ from dareecha.parsing.mode import extract_mode
 from dareecha.parsing.places import extract_city
 from dareecha.parsing.schemas import ParsedOpportunity
 from dareecha.parsing.title import extract_title
+from dareecha.submissions.inputs import Contact, Description, Title
 
-MIN_TITLE_LENGTH, MAX_TITLE_LENGTH = 5, 120
-MIN_DESCRIPTION_LENGTH, MAX_DESCRIPTION_LENGTH = 30, 5000
-MAX_SECTION_LENGTH = 1000
-MAX_CONTACT_LENGTH = 100
+_MAX_TITLE_LENGTH = 120
+_MAX_DESCRIPTION_LENGTH = 5000
+_MAX_SECTION_LENGTH = 2000
+_TITLE = TypeAdapter[str](Title)
+_DESCRIPTION = TypeAdapter[str](Description)
+_URL = TypeAdapter[str](HttpsUrl)
+_CONTACT = TypeAdapter[str](Contact)
 
 
 def parse_post(text: str, *, today: date) -> ParsedOpportunity:
     """Return the fields that `text` states. Every value satisfies the submission limits."""
     cleaned_text = clean_text(text)
     sections = split_sections(cleaned_text)
-    title = extract_title(sections, max_length=MAX_TITLE_LENGTH)
-    description = _truncate_text(cleaned_text, MAX_DESCRIPTION_LENGTH)
+    title = extract_title(sections, max_length=_MAX_TITLE_LENGTH)
+    description = _truncate_text(cleaned_text, _MAX_DESCRIPTION_LENGTH)
     dates = extract_dates(cleaned_text, today=today)
     return ParsedOpportunity(
-        title=_filter_length(title, MIN_TITLE_LENGTH, MAX_TITLE_LENGTH),
+        title=_filter_valid(title, _TITLE),
         category=extract_category(title, cleaned_text),
-        description=_filter_length(description, MIN_DESCRIPTION_LENGTH, MAX_DESCRIPTION_LENGTH),
+        description=_filter_valid(description, _DESCRIPTION),
         eligibility=_extract_section(sections, Label.ELIGIBILITY, Label.CRITERION),
         benefits=_extract_section(sections, Label.BENEFITS),
         city=extract_city(title, sections),
@@ -41,14 +45,14 @@ def parse_post(text: str, *, today: date) -> ParsedOpportunity:
         end_date=dates.end_date,
         deadline=dates.deadline,
         how_to_apply=_extract_section(sections, Label.HOW_TO_APPLY),
-        apply_url=_filter_url(extract_apply_url(cleaned_text)),
-        contact=_filter_length(extract_contact(cleaned_text), 1, MAX_CONTACT_LENGTH),
+        apply_url=_filter_valid(extract_apply_url(cleaned_text), _URL),
+        contact=_filter_valid(extract_contact(cleaned_text), _CONTACT),
     )
 
 
 def _extract_section(sections: list[Section], *labels: Label) -> str | None:
     text = join_sections(filter_sections(sections, *labels))
-    return _truncate_text(text, MAX_SECTION_LENGTH) or None
+    return _truncate_text(text, _MAX_SECTION_LENGTH) or None
 
 
 def _truncate_text(text: str, max_length: int) -> str:
@@ -57,12 +61,8 @@ def _truncate_text(text: str, max_length: int) -> str:
     return text[: max_length - 1].rsplit(maxsplit=1)[0] + "…"
 
 
-def _filter_length(value: str | None, min_length: int, max_length: int) -> str | None:
-    return value if value and min_length <= len(value) <= max_length else None
-
-
-def _filter_url(url: str | None) -> str | None:
+def _filter_valid(value: str | None, field_type: TypeAdapter[str]) -> str | None:
     try:
-        return normalize_https_url(url) if url else None
-    except PydanticCustomError:
+        return field_type.validate_python(value)
+    except ValidationError:
         return None

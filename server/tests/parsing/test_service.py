@@ -97,3 +97,11 @@ def test_parse_post_truncates_description_to_submission_limit():
 
 def test_parse_post_omits_values_below_submission_limits():
     assert set(parse_fields("Hey").values()) == {None}
+
+
+def test_parse_post_truncates_section_to_submission_limit():
+    assert len(parse_fields("Eligibility: " + "word " * 600)["eligibility"]) <= 2000
+
+
+def test_parse_post_keeps_symbols_that_are_not_emoji():
+    assert parse_fields("Course № 7 at 40℃ ﷺ 🔥")["title"] == "Course No 7 at 40°C ﷺ"

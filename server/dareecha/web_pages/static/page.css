@@ -32,7 +32,7 @@ body {
   padding: 0 16px 24px;
   background: var(--background);
   color: var(--text);
-  font: 1rem/1.5 "Plus Jakarta Sans", system-ui, "Noto Naskh Arabic", sans-serif;
+  font: 1rem/1.5 "Plus Jakarta Sans", Roboto, "Noto Naskh Arabic", system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 body:lang(ur) { line-height: 1.8; }
@@ -50,13 +50,15 @@ li + li { margin-top: 8px; }
 img, .band { display: block; width: 100%; }
 img { aspect-ratio: 16/9; object-fit: contain; background: var(--muted); }
 .card { overflow: hidden; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }
-.body, .facts { padding: 16px; }
+.body { padding: 16px; }
+.facts { padding: 8px 16px; }
 .band { background: #9f1239; color: #fcd34d; }
 .identity { background: linear-gradient(#086a8a, #063a4d); color: #fff; }
 .code { font-weight: 700; letter-spacing: 0.2em; }
 .text { white-space: pre-line; unicode-bidi: plaintext; }
 .hint, dt { color: var(--secondary); font-size: 0.875rem; }
-dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(7.5rem, 1fr)); gap: 12px; }
+dl div { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 16px; padding: 8px 0; }
+dl div + div { border-top: 1px solid var(--border); }
 dd { font-weight: 600; }
 .badge { display: inline-block; margin: 2px 0; padding: 3px 12px; border-radius: 16px; background: var(--tint); color: var(--accent); font-size: 0.8125rem; font-weight: 600; }
 .notice { padding: 12px 16px; border-radius: 12px; background: var(--warning-tint); color: var(--warning); }

@@ -47,9 +47,11 @@
 {% if profile.socials %}
 <section class="card body">
   <h2>{{ labels.socials }}</h2>
+  <dl>
   {% for social in profile.socials %}
-  <dl><div><dt><bdi>{{ social.platform }}</bdi></dt><dd><a href="{{ social.url }}" rel="nofollow ugc noopener" dir="ltr">{{ social.url }}</a></dd></div></dl>
+  <div><dt><bdi>{{ social.platform }}</bdi></dt><dd><a href="{{ social.url }}" rel="nofollow ugc noopener" dir="ltr">{{ social.url }}</a></dd></div>
   {% endfor %}
+  </dl>
 </section>
 {% endif %}
 {{ app_buttons("p/" ~ profile.public_code) }}
