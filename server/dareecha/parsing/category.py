@@ -44,7 +44,8 @@ _STAFF_REQUEST = compile_terms(
     rf"{_ROLE}s?|staff|positions?|required|needed|wanted|zar(?:oo|u)rat|درکار|ضرورت"
 )
 _TOPIC_ROLE = compile_terms(
-    rf"(?:scholarships?|internships?|volunteers?|training|workshop|course|program(?:me)?) {_ROLE}s?",
+    rf"(?:scholarships?|internships?|volunteers?|training|workshop|course) {_ROLE}s?",
+    rf"program(?:me)? {_ROLE}s?",
     rf"(?<!volunteer ){_ROLE}s? (?:required|needed|wanted)",
 )
 
