@@ -3,6 +3,7 @@ import { isCancel } from 'axios';
 import { ApiError } from '@/api/ApiError';
 import { getSyncManifest, listSyncOpportunities } from '@/api/generated';
 import { queryClient } from '@/api/queryClient';
+import { SYNC_BATCH_TIMEOUT_MS } from '@/api/timeouts';
 
 import { loadOpportunityCache, saveOpportunityHead, useOpportunityCache } from './opportunityCache';
 import { opportunityQueryKeys } from './opportunityQueryKeys';
@@ -69,7 +70,12 @@ async function syncManifest(signal: AbortSignal): Promise<ManifestResult> {
     useOpportunityCache.getState().head.filter(({ id }) => listedIds.has(id)),
   );
   if (previous) {
-    void queryClient.invalidateQueries({ queryKey: opportunityQueryKeys.all, refetchType: 'none' });
+    // An addition can wait for the next refresh. A removal cannot: it may be a fake post.
+    const hasRemovals = previous.items.some(({ id }) => !listedIds.has(id));
+    void queryClient.invalidateQueries(
+      { queryKey: opportunityQueryKeys.all, refetchType: hasRemovals ? 'active' : 'none' },
+      { cancelRefetch: false },
+    );
   }
   return 'stale';
 }
@@ -94,7 +100,11 @@ async function downloadOutdatedEntries(signal: AbortSignal): Promise<void> {
     if (ids.length === 0) return recordSyncTime();
 
     ids.forEach((id) => requestedIds.add(id));
-    const { data } = await listSyncOpportunities({ query: { id: ids }, signal });
+    const { data } = await listSyncOpportunities({
+      query: { id: ids },
+      signal,
+      timeout: SYNC_BATCH_TIMEOUT_MS,
+    });
     const downloads = data.items.map((opportunity) => createEntry(opportunity));
     const isStored = await applyManifest(manifest, downloads);
     await recordSyncTime();
@@ -114,7 +124,7 @@ export function startOpportunitySync(): SyncRun {
   previousRun?.controller.abort();
   const controller = new AbortController();
 
-  const manifestRequest = Promise.resolve(previousRun?.completion).then(() =>
+  const manifestRequest = Promise.allSettled([previousRun?.completion]).then(() =>
     syncManifest(controller.signal),
   );
   const completion = manifestRequest
@@ -126,4 +136,5 @@ export function startOpportunitySync(): SyncRun {
 
 export function cancelOpportunitySync(): void {
   activeRun?.controller.abort();
+  activeRun = undefined;
 }

@@ -9,6 +9,7 @@ import { type QueryStatus, useQueryStatus } from '@/hooks/data/useQueryStatus';
 import { useToday } from '@/hooks/dates/useToday';
 import { loadOpportunityCache, useOpportunityCache } from '@/offline/opportunityCache';
 import { opportunityQueryKeys } from '@/offline/opportunityQueryKeys';
+import { startOpportunitySync } from '@/offline/syncOpportunities';
 import { isOpen } from '@/utils/dates';
 
 export interface OpportunityResult {
@@ -50,6 +51,12 @@ export function useOpportunity(id: string, savedCopy?: OpportunityDetail): Oppor
     initialData: cachedCopy,
     initialDataUpdatedAt: () => getEntryUpdatedAt(id),
   });
+  // Otherwise the next offline launch would show a withdrawn or fake post as open.
+  const isCacheOutdated = cachedCopy !== undefined && (data ?? cachedCopy).availability !== 'open';
+  useEffect(() => {
+    if (isCacheOutdated) startOpportunitySync();
+  }, [isCacheOutdated]);
+
   // A sync can be newer than `data`, but it does not override a known closure.
   const isCacheNewer = isOffline && data?.availability === 'open';
   const opportunity = (isCacheNewer ? cachedCopy : undefined) ?? data ?? cachedCopy ?? savedCopy;
