@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: 'src/api/generated',
+  // Files are overwritten in place: a running Metro loses a directory that is deleted and recreated.
+  output: { path: 'src/api/generated', clean: false },
   logs: { level: 'silent', file: false },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true, baseUrl: false },
