@@ -14,7 +14,7 @@ function createApiLog({ projects }: FullConfig): NodeJS.WritableStream {
 
 /** Starts a backend, and a preview unless `PREVIEW_URL` names a running one. Returns the teardown. */
 export default async function setUpStack(config: FullConfig): Promise<() => Promise<void>> {
-  const { PREVIEW_URL: runningPreviewUrl } = process.env;
+  const runningPreviewUrl = process.env.PREVIEW_URL;
   const preview = runningPreviewUrl ? { url: runningPreviewUrl, stop: null } : await startPreview();
   const backend = await startTestBackend({
     previewOrigins: [new URL(preview.url).origin],

@@ -5,7 +5,7 @@ export interface StackUrls {
 }
 
 export function getStackUrls(): StackUrls {
-  const { E2E_STACK_URLS: json } = process.env;
+  const json = process.env.E2E_STACK_URLS;
   if (!json) throw new Error('E2E_STACK_URLS is not set; globalSetup has not run');
   return JSON.parse(json) as StackUrls;
 }

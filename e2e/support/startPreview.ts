@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import serveHandler from 'serve-handler';
 
-import { rootDirectory } from '../../dev/stack/paths';
+import { devDirectory } from '../../dev/stack/paths';
 
 export interface Preview {
   url: string;
@@ -19,9 +19,9 @@ export async function startPreview(): Promise<Preview> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'dareecha-preview-'));
   await execa(
     'expo',
-    ['export', 'dev', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
     {
-      cwd: rootDirectory,
+      cwd: devDirectory,
       preferLocal: true,
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },

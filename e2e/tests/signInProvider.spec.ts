@@ -62,3 +62,9 @@ test('a redirect URI on another host is refused', async ({ request }) => {
 
   expect(response.status()).toBe(400);
 });
+
+test('a login without a browser starts a session for the seeded user', async ({ app }) => {
+  const user = await app.callApi('moderator', 'GET', '/me');
+
+  expect(user).toMatchObject({ role: 'moderator', hasPin: true });
+});
