@@ -1,6 +1,8 @@
 from datetime import datetime
+from math import ceil
 
-from dareecha.errors import ApiError, ForbiddenError
+from dareecha.clock import get_current_time
+from dareecha.errors import ApiError, ErrorResponse, ForbiddenError
 
 
 class WrongPinError(ForbiddenError):
@@ -11,10 +13,20 @@ class WrongPinError(ForbiddenError):
         self.body.remaining_attempts = remaining_attempts
 
 
+class PinLockedResponse(ErrorResponse):
+    """`retryAfterSeconds` lets a phone whose clock is wrong count down correctly."""
+
+    retry_after_seconds: int
+
+
 class PinLockedError(ApiError):
     status_code = 423
     default_code = "pin_locked"
 
     def __init__(self, *, locked_until: datetime) -> None:
         super().__init__(f"PIN is locked until {locked_until.isoformat()}")
-        self.body.locked_until = locked_until
+        self.body = PinLockedResponse(
+            **self.body.model_dump(exclude={"locked_until"}),
+            locked_until=locked_until,
+            retry_after_seconds=ceil((locked_until - get_current_time()).total_seconds()),
+        )

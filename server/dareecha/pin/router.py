@@ -4,6 +4,7 @@ from dareecha.auth.dependencies import CurrentUserSession
 from dareecha.auth.provider import ProviderClient, fetch_identity
 from dareecha.auth.schemas import AuthorizationCode
 from dareecha.database import DatabaseSession
+from dareecha.pin.errors import PinLockedResponse
 from dareecha.pin.schemas import PinGrant, PinInput
 from dareecha.pin.service import authorize_pin_reset, set_user_pin, verify_user_pin
 from dareecha.pin.tokens import PinTokenHeader, encode_pin_token
@@ -26,7 +27,7 @@ async def set_pin(
     return PinGrant(pin_token=encode_pin_token(settings=settings, user_session=user_session))
 
 
-@router.post("/me/pin/verify")
+@router.post("/me/pin/verify", responses={423: {"model": PinLockedResponse}})
 async def verify_pin(
     session: DatabaseSession,
     settings: AppSettings,

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow } from '@/components/ui';
+
+import { SettingsSection } from './SettingsSection';
+
+export function NotificationSection(): ReactElement {
+  const { t } = useTranslation('settings');
+
+  return (
+    <SettingsSection title={t('notifications.title')}>
+      <Card padding="rows">
+        <ListRow
+          icon="notifications"
+          title={t('notifications.alerts')}
+          subtitle={t('notifications.alertsHint')}
+          onPress={() => router.push('/settings/alerts')}
+        />
+      </Card>
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet, ListRow, Notice } from '@/components/ui';
+import { useSignOut } from '@/hooks/auth/useSignOut';
+import { useIsOffline } from '@/hooks/data/useIsOffline';
+
+import { returnToFeed } from './returnToFeed';
+
+export function SignOutRow(): ReactElement {
+  const { t } = useTranslation('settings');
+  const isOffline = useIsOffline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { mutate: signOut, isPending } = useSignOut(() => returnToFeed(t('signOut.done')));
+
+  return (
+    <>
+      <ListRow
+        icon="logout"
+        title={t('signOut.action')}
+        trailing={null}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={signOut}
+        title={t('signOut.title')}
+        message={t('signOut.message')}
+        confirmLabel={t('signOut.action')}
+        isLoading={isPending}
+      >
+        {isOffline && <Notice tone="warning" icon="cloud-off" message={t('signOut.offline')} />}
+      </ConfirmSheet>
+    </>
+  );
+}

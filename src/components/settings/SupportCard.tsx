@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Card, Icon, ListRow } from '@/components/ui';
+import { useServices } from '@/contexts/ServicesContext';
+import { useAbout } from '@/hooks/settings/useAbout';
+import { isolateLeftToRight } from '@/utils/textDirection';
+import { showToast } from '@/utils/toast';
+
+/** The operator's contact is free text: an email address, a link or anything else. */
+function getContactUrl(contact: string): string | null {
+  if (z.email().safeParse(contact).success) return `mailto:${contact}`;
+  return contact.startsWith('https://') ? contact : null;
+}
+
+/** Renders nothing when the operator has configured no contact. */
+export function SupportCard(): ReactElement | null {
+  const { t } = useTranslation(['settings', 'common']);
+  const { clipboard, linkOpener } = useServices();
+  const { data: about, isFetching, refetch } = useAbout();
+  const contact = about?.supportContact;
+
+  function copyContact(text: string): void {
+    clipboard.setText(text);
+    showToast({ tone: 'success', message: t('about.supportCopied') });
+  }
+
+  function openContact(text: string): void {
+    const url = getContactUrl(text);
+    if (url === null) {
+      copyContact(text);
+    } else {
+      linkOpener.openUrl(url).catch(() => copyContact(text));
+    }
+  }
+
+  if (contact === null) return null;
+  return (
+    <Card padding="rows">
+      {contact === undefined ? (
+        <ListRow
+          icon="support-agent"
+          title={t('about.support')}
+          subtitle={isFetching ? t('common:loading') : t('about.supportUnavailable')}
+          trailing={isFetching ? null : <Icon name="refresh" size={22} color="textSecondary" />}
+          onPress={() => void refetch()}
+        />
+      ) : (
+        <ListRow
+          icon="support-agent"
+          title={t('about.support')}
+          subtitle={isolateLeftToRight(contact)}
+          onPress={() => openContact(contact)}
+        />
+      )}
+    </Card>
+  );
+}
