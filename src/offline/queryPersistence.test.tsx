@@ -7,7 +7,7 @@ import { queryClient } from '@/api/queryClient';
 import { getAccountQueryKey, getPublicQueryKey } from '@/api/queryKeys';
 import { usePagedQuery } from '@/hooks/data/usePagedQuery';
 import { useQueryStatus } from '@/hooks/data/useQueryStatus';
-import { endSession, useUserId } from '@/stores/session';
+import { endSession, restoreSession, useUserId } from '@/stores/session';
 import { defineRoute } from '@dev/fakeServer/defineRoute';
 import { goOffline } from '@tests/support/network';
 import { flushEffects } from '@tests/support/prepareLaunch';
@@ -81,6 +81,16 @@ it('leaves nothing on disk after sign-out, even if a response arrives later', as
 
   await act(() => endSession('signOut'));
   await act(async () => queryClient.setQueryData(getAccountQueryKey('user-1', 'late'), page));
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it('erases account data when the session ends in a background task', async () => {
+  const { services, unmount } = await fetchOnce(useAccountPage);
+  unmount();
+  await restoreSession(services.tokenStorage);
+
+  await endSession('expired');
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

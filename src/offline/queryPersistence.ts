@@ -2,6 +2,7 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
 
 import { ACCOUNT_SCOPE, PUBLIC_SCOPE } from '@/api/queryKeys';
+import { ACCOUNT_STORAGE_PREFIX } from '@/stores/accountStorage';
 import { onSessionEnd, useSessionStore } from '@/stores/session';
 
 import { type BoundedStorage, createBoundedStorage } from './createBoundedStorage';
@@ -10,7 +11,10 @@ import { ACCOUNT_QUERY_BUDGET_BYTES, PUBLIC_QUERY_BUDGET_BYTES } from './storage
 /** Increment when a persisted response changes shape; values of other versions are discarded. */
 const QUERY_CACHE_VERSION = '1';
 
-const accountStorage = createBoundedStorage('queries:account:', ACCOUNT_QUERY_BUDGET_BYTES);
+const accountStorage = createBoundedStorage(
+  `${ACCOUNT_STORAGE_PREFIX}queries:`,
+  ACCOUNT_QUERY_BUDGET_BYTES,
+);
 const publicStorage = createBoundedStorage('queries:public:', PUBLIC_QUERY_BUDGET_BYTES);
 
 /** Ignores a response that arrives after its session has ended. */
@@ -52,6 +56,7 @@ export function startQueryPersistence(client: QueryClient): () => void {
     onSessionEnd(() => {
       client.removeQueries({ queryKey: [ACCOUNT_SCOPE] });
       client.getMutationCache().clear();
+      // Runs after the writes that are still queued.
       return accountStorage.clear();
     }),
   ];

@@ -1,10 +1,12 @@
 import { listKeys, removeKeys } from '@/utils/storage';
 
-/** An AsyncStorage key that is erased when the session of `userId` ends. */
+/** Every AsyncStorage key under this prefix is erased when a session ends. */
+export const ACCOUNT_STORAGE_PREFIX = 'account:';
+
 export function getAccountStorageKey(userId: string, name: string): string {
-  return `account:${userId}:${name}`;
+  return `${ACCOUNT_STORAGE_PREFIX}${userId}:${name}`;
 }
 
-export async function eraseAccountStorage(userId: string): Promise<void> {
-  await removeKeys(await listKeys(getAccountStorageKey(userId, '')));
+export async function eraseAccountStorage(): Promise<void> {
+  await removeKeys(await listKeys(ACCOUNT_STORAGE_PREFIX));
 }

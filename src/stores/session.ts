@@ -69,7 +69,7 @@ export async function endSession(reason: SessionEndReason): Promise<void> {
   pendingErasure = Promise.allSettled([
     tokenStorage?.clearToken(),
     removeKeys([USER_ID_KEY]),
-    eraseAccountStorage(userId),
+    eraseAccountStorage(),
     ...[...sessionEndListeners].map(async (listener) => listener({ userId, reason })),
   ]);
   await pendingErasure;
