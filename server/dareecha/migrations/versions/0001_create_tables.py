@@ -12,6 +12,7 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.create_table(
         "search_terms",
         sa.Column("term", sa.Text(collation="C"), nullable=False),
@@ -642,17 +643,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_published_opportunities")),
     )
     op.create_index(
-        "ix_published_opportunities_category",
-        "published_opportunities",
-        ["category", "approved_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("availability = 'open' AND NOT organization_hidden"),
-        postgresql_using="btree",
-    )
-    op.create_index(
         "ix_published_opportunities_city",
         "published_opportunities",
-        ["city", "approved_at", "id"],
+        ["city", "category", "mode"],
         unique=False,
         postgresql_where=sa.text("availability = 'open' AND NOT organization_hidden"),
         postgresql_using="btree",
@@ -660,23 +653,23 @@ def upgrade() -> None:
     op.create_index(
         "ix_published_opportunities_closing_soon",
         "published_opportunities",
-        ["deadline", "id"],
+        ["deadline", "id", "category", "mode"],
         unique=False,
         postgresql_where=sa.text("availability = 'open' AND NOT organization_hidden"),
         postgresql_using="btree",
     )
     op.create_index(
-        "ix_published_opportunities_full_vector",
+        "ix_published_opportunities_full_text",
         "published_opportunities",
-        ["full_vector"],
+        ["full_vector", "category", "city", "mode"],
         unique=False,
         postgresql_where=sa.text("availability = 'open' AND NOT organization_hidden"),
         postgresql_using="gin",
     )
     op.create_index(
-        "ix_published_opportunities_headline_vector",
+        "ix_published_opportunities_headline",
         "published_opportunities",
-        ["headline_vector"],
+        ["headline_vector", "category", "city", "mode"],
         unique=False,
         postgresql_where=sa.text("availability = 'open' AND NOT organization_hidden"),
         postgresql_using="gin",
@@ -690,7 +683,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_published_opportunities_newest",
         "published_opportunities",
-        ["approved_at", "id"],
+        ["approved_at", "id", "category", "mode"],
         unique=False,
         postgresql_where=sa.text("availability = 'open' AND NOT organization_hidden"),
         postgresql_using="btree",
@@ -806,13 +799,13 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_published_opportunities_image_id"), table_name="published_opportunities")
     op.drop_index(
-        "ix_published_opportunities_headline_vector",
+        "ix_published_opportunities_headline",
         table_name="published_opportunities",
         postgresql_where=sa.text("availability = 'open' AND NOT organization_hidden"),
         postgresql_using="gin",
     )
     op.drop_index(
-        "ix_published_opportunities_full_vector",
+        "ix_published_opportunities_full_text",
         table_name="published_opportunities",
         postgresql_where=sa.text("availability = 'open' AND NOT organization_hidden"),
         postgresql_using="gin",
@@ -825,12 +818,6 @@ def downgrade() -> None:
     )
     op.drop_index(
         "ix_published_opportunities_city",
-        table_name="published_opportunities",
-        postgresql_where=sa.text("availability = 'open' AND NOT organization_hidden"),
-        postgresql_using="btree",
-    )
-    op.drop_index(
-        "ix_published_opportunities_category",
         table_name="published_opportunities",
         postgresql_where=sa.text("availability = 'open' AND NOT organization_hidden"),
         postgresql_using="btree",
