@@ -106,13 +106,15 @@ class PublishedOpportunity(OpportunityContent, Base):
         build_enum_check("mode", Mode),
         build_enum_check("availability", Availability),
         Index(None, "organization_id"),
-        _build_listed_index("newest", "approved_at", "id"),
-        _build_listed_index("closing_soon", "deadline", "id"),
-        _build_listed_index("category", "category", "approved_at", "id"),
-        _build_listed_index("city", "city", "approved_at", "id"),
+        # The trailing filter columns let PostgreSQL skip non-matching rows without reading them.
+        _build_listed_index("newest", "approved_at", "id", "category", "mode"),
+        _build_listed_index("closing_soon", "deadline", "id", "category", "mode"),
+        _build_listed_index("city", "city", "category", "mode"),
         _build_listed_index("organization", "organization_id", "deadline"),
-        _build_listed_index("headline_vector", "headline_vector", method="gin"),
-        _build_listed_index("full_vector", "full_vector", method="gin"),
+        _build_listed_index(
+            "headline", "headline_vector", "category", "city", "mode", method="gin"
+        ),
+        _build_listed_index("full_text", "full_vector", "category", "city", "mode", method="gin"),
     )
 
     id: Mapped[UUID] = mapped_column(

@@ -51,6 +51,8 @@ SELECT_DETAILS = SELECT_SUMMARIES.add_columns(
     published.tags,
 )
 
+_SUMMARY_COLUMN_NAMES = SELECT_SUMMARIES.selected_columns.keys()
+
 ProjectionRow = Row[*tuple[Any, ...]]
 
 
@@ -60,7 +62,8 @@ def build_open_condition() -> ColumnElement[bool]:
 
 
 def _build_summary_fields(row: ProjectionRow, base_url: str) -> dict[str, Any]:
-    fields = row._asdict()
+    # Several times faster than row._asdict(), which looks the names up again for every row.
+    fields = dict(zip(_SUMMARY_COLUMN_NAMES, row, strict=False))
     fields["region"] = get_region_slug(fields["city"])
     fields["organization"] = None
     if fields["organization_name"] is not None:
@@ -90,6 +93,7 @@ def build_detail(row: ProjectionRow, *, base_url: str) -> OpportunityDetail:
     """Convert a row of SELECT_DETAILS."""
     return OpportunityDetail.model_validate(
         {
+            **row._asdict(),
             **_build_summary_fields(row, base_url),
             "availability": _get_current_availability(row),
             "image_url": build_image_url(base_url, row.image_id, "display"),
