@@ -1,3 +1,6 @@
+from sqlalchemy import select
+
+from dareecha.notifications.models import Notification
 from dareecha.pin.hashing import hash_pin
 from tests.factories import create_user
 
@@ -20,3 +23,15 @@ def build_pin_headers(response):
 
 async def fetch_pin_headers(client):
     return build_pin_headers(await verify_pin(client))
+
+
+async def set_pin(client, pin, headers=None):
+    return await client.put("/me/pin", json={"pin": pin}, headers=headers)
+
+
+async def send_wrong_pins(client, count):
+    return [await verify_pin(client, WRONG_PIN) for _ in range(count)]
+
+
+async def list_notification_events(session):
+    return list(await session.scalars(select(Notification.event).order_by(Notification.id)))
