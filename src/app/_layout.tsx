@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AuthHost } from '@/components/auth/AuthHost';
 import { AppEffects } from '@/components/navigation/AppEffects';
 import { InterfaceProvider } from '@/components/navigation/InterfaceProvider';
 import { useLayoutDirectionSync } from '@/hooks/language/useLayoutDirectionSync';
@@ -31,10 +32,12 @@ export default function RootLayout(): ReactElement | null {
   }
   return (
     <InterfaceProvider>
-      <Stack
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-      />
-      <AppEffects />
+      <AuthHost>
+        <Stack
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        />
+        <AppEffects />
+      </AuthHost>
     </InterfaceProvider>
   );
 }

@@ -10,6 +10,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/navigation/useAndroidBack';
 import { createStyles } from '@/hooks/theme/createStyles';
+import { registerOpenSheet } from '@/stores/openSheets';
+import { hideToast } from '@/utils/toast';
 
 import { SheetContext } from './SheetContext';
 
@@ -29,9 +31,12 @@ export function SheetModal({ isFullHeight, onClose, children }: SheetModalProps)
   const modalRef = useRef<BottomSheetModal>(null);
   useAndroidBack(true, () => onClose?.());
 
+  useEffect(() => registerOpenSheet(), []);
+
   useEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
+    hideToast();
     modal?.present();
     return () => modal?.dismiss();
   }, []);
@@ -52,6 +57,8 @@ export function SheetModal({ isFullHeight, onClose, children }: SheetModalProps)
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_SNAP_POINTS : undefined}
       enablePanDownToClose={onClose !== undefined}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       backdropComponent={onClose ? renderClosingBackdrop : renderBlockingBackdrop}

@@ -4,6 +4,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { spacing } from '@/constants/theme';
+import { useOpenSheetCount } from '@/stores/openSheets';
 import type { ToastOptions } from '@/utils/toast';
 
 import { ToastMessage } from './ToastMessage';
@@ -19,7 +21,9 @@ const toastConfig: ToastConfig = {
 
 /** Renders what `showToast` requests. Mount it once, after the navigator and the sheets. */
 export function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  // At the bottom, a toast would cover an open sheet's buttons.
+  const position = useOpenSheetCount() > 0 ? 'top' : 'bottom';
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
   return (
@@ -27,7 +31,8 @@ export function ToastHost(): ReactElement {
       <Toast
         config={toastConfig}
         type="message"
-        position="bottom"
+        position={position}
+        topOffset={top + spacing.sm}
         bottomOffset={BOTTOM_BAR_CLEARANCE}
         avoidKeyboard={false}
       />

@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     paddingHorizontal: 14,
     borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
     backgroundColor: colors.surfaceMuted,
     boxShadow: shadows.raised,
   },

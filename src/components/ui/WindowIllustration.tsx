@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { brandColors, radius, spacing, type Tone } from '@/constants/theme';
+import { brandColors, radius, type Tone } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme/createStyles';
 import { useTheme } from '@/hooks/theme/useTheme';
 
@@ -45,10 +45,13 @@ export function WindowIllustration({
         <View
           style={[
             styles.disc,
-            { backgroundColor: tone === 'info' ? colors.surface : tones[tone].background },
+            {
+              padding: size / 14,
+              backgroundColor: tone === 'info' ? colors.surface : tones[tone].background,
+            },
           ]}
         >
-          <Icon name={icon} tint={tones[tone].foreground} />
+          <Icon name={icon} size={size / 7} tint={tones[tone].foreground} />
         </View>
       )}
     </View>
@@ -60,7 +63,6 @@ const useStyles = createStyles(({ shadows }) => ({
     position: 'absolute',
     top: 0,
     end: 0,
-    padding: spacing.md,
     borderRadius: radius.round,
     boxShadow: shadows.card,
   },
