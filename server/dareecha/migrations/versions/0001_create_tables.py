@@ -317,6 +317,7 @@ def upgrade() -> None:
         "organizations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "type",
             sa.Enum(
@@ -377,6 +378,9 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_organizations_logo_image_id"), "organizations", ["logo_image_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_organizations_name_key_id"), "organizations", ["name_key", "id"], unique=False
     )
     op.create_index(
         op.f("ix_organizations_requested_by"), "organizations", ["requested_by"], unique=False
@@ -837,6 +841,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_opportunities_city_deadline"), table_name="opportunities")
     op.drop_table("opportunities")
     op.drop_index(op.f("ix_organizations_requested_by"), table_name="organizations")
+    op.drop_index(op.f("ix_organizations_name_key_id"), table_name="organizations")
     op.drop_index(op.f("ix_organizations_logo_image_id"), table_name="organizations")
     op.drop_table("organizations")
     op.drop_index(op.f("ix_education_entries_user_id"), table_name="education_entries")
