@@ -1,10 +1,11 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from dareecha.models import Base, CreationTime, PrimaryId, build_enum_check
+from dareecha.search.tokens import split_tokens
 
 
 class OrganizationType(StrEnum):
@@ -25,16 +26,24 @@ class OrganizationStatus(StrEnum):
     HIDDEN = "hidden"
 
 
+def build_name_key(name: str) -> str:
+    """Reduce `name` to its normalized words, for sorting, searching and finding duplicates."""
+    return " ".join(split_tokens(name))
+
+
 class Organization(Base):
     __tablename__ = "organizations"
     __table_args__ = (
         build_enum_check("type", OrganizationType),
         build_enum_check("status", OrganizationStatus),
         CheckConstraint("NOT verified OR status IN ('approved', 'hidden')", name="verified_status"),
+        Index(None, "name_key", "id"),
     )
 
     id: Mapped[PrimaryId]
     name: Mapped[str]
+    # The "C" collation makes the order independent of the database's locale.
+    name_key: Mapped[str] = mapped_column(Text(collation="C"))
     type: Mapped[OrganizationType]
     description: Mapped[str]
     city: Mapped[str]
@@ -46,6 +55,11 @@ class Organization(Base):
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     created_at: Mapped[CreationTime]
+
+    @validates("name")
+    def update_name_key(self, _attribute_name: str, name: str) -> str:
+        self.name_key = build_name_key(name)
+        return name
 
 
 class OrganizationMember(Base):
