@@ -147,6 +147,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_preferences")),
     )
+    op.create_index(
+        op.f("ix_notification_preferences_device_token"),
+        "notification_preferences",
+        ["device_token"],
+        unique=True,
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -860,6 +866,9 @@ def downgrade() -> None:
         op.f("ix_notifications_created_at"), table_name="notifications", postgresql_using="brin"
     )
     op.drop_table("notifications")
+    op.drop_index(
+        op.f("ix_notification_preferences_device_token"), table_name="notification_preferences"
+    )
     op.drop_table("notification_preferences")
     op.drop_index(op.f("ix_moderation_actions_moderator_id"), table_name="moderation_actions")
     op.drop_index(op.f("ix_moderation_actions_created_at_id"), table_name="moderation_actions")
