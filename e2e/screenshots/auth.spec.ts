@@ -23,6 +23,7 @@ scene('sign-in sheet', async ({ page, app, t, capture }) => {
   await capture('sign-in-provider-down');
 
   await app.goOffline();
+  await page.getByRole('button', { name: t('auth:sheet.retry') }).click();
   await page.getByText(t('auth:sheet.offline')).waitFor();
   await capture('sign-in-offline');
 });
@@ -81,8 +82,8 @@ scene('settings', async ({ page, app, t, capture }) => {
   await page.getByText(t('settings:about.independence')).waitFor();
   await capture('settings-about');
 
-  await page.goBack();
   await app.goOffline();
+  await app.open('/settings');
   await page.getByRole('button', { name: t('settings:signOut.action') }).click();
   await page.getByText(t('settings:signOut.offline')).waitFor();
   await capture('sign-out-offline');

@@ -37,7 +37,7 @@ export function DeleteAccountButton(): ReactElement {
         onClose={() => setIsConfirming(false)}
         onConfirm={() => void confirmDeletion()}
         title={t('confirmTitle')}
-        message={t('warning')}
+        message={t('confirmMessage')}
         confirmLabel={t('confirm')}
       />
     </>
