@@ -49,3 +49,7 @@ export function getLocationName({ type, slug }: Location, language: Language): s
 export function isSameLocation(first: Location, second: Location): boolean {
   return first.type === second.type && first.slug === second.slug;
 }
+
+export function isKnownLocation({ type, slug }: Location): boolean {
+  return (type === 'city' ? CITIES : REGIONS).some((entry) => entry.slug === slug);
+}

@@ -1,9 +1,18 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, type ReactElement } from 'react';
 
-import { Screen, TabHeader } from '@/components/ui';
+import { FeedHeader } from '@/components/feed/FeedHeader';
+import { FeedList } from '@/components/feed/FeedList';
+import { Screen } from '@/components/ui';
+import { loadFilters, updateFilters, useAreFiltersLoaded, useFiltersStore } from '@/stores/filters';
 
 export default function FeedScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('appName')} hasLogo />} />;
+  const filters = useFiltersStore();
+  const areFiltersLoaded = useAreFiltersLoaded();
+  useEffect(() => loadFilters(), []);
+
+  return (
+    <Screen header={<FeedHeader filters={filters} onChange={updateFilters} />}>
+      {areFiltersLoaded && <FeedList filters={filters} />}
+    </Screen>
+  );
 }

@@ -6,12 +6,14 @@ import { checkConnectivity, getIsOffline } from '@/offline/connectivity';
 import { showToast } from '@/utils/toast';
 
 interface OfflineStateProps {
+  title?: string;
+  message?: string;
   /** Called if Try again finds a connection. Active queries also refetch by themselves. */
   onRetry?: () => void;
 }
 
 /** Shown in place of content that is not on the phone while the app is offline. */
-export function OfflineState({ onRetry }: OfflineStateProps): ReactElement {
+export function OfflineState({ title, message, onRetry }: OfflineStateProps): ReactElement {
   const { t } = useTranslation('offline');
   const [isChecking, setIsChecking] = useState(false);
 
@@ -27,8 +29,8 @@ export function OfflineState({ onRetry }: OfflineStateProps): ReactElement {
     <EmptyState
       icon="cloud-off"
       tone="warning"
-      title={t('noData.title')}
-      message={t('noData.message')}
+      title={title ?? t('noData.title')}
+      message={message ?? t('noData.message')}
       action={{
         label: t('noData.retry'),
         icon: 'refresh',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { OpportunitySummary } from '@/api/generated';
+import { SaveButton } from '@/components/saved/SaveButton';
 
 import { OpportunityCard } from './OpportunityCard';
 
@@ -14,5 +15,11 @@ export function OpportunityListCard({
   opportunity,
   onPress,
 }: OpportunityListCardProps): ReactElement {
-  return <OpportunityCard opportunity={opportunity} onPress={onPress} />;
+  return (
+    <OpportunityCard
+      opportunity={opportunity}
+      onPress={onPress}
+      action={<SaveButton opportunity={opportunity} />}
+    />
+  );
 }

@@ -1,0 +1,120 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { useFiltersStore } from '@/stores/filters';
+import { addDays, getToday } from '@/utils/dates';
+import { defineRoute } from '@dev/fakeServer/defineRoute';
+import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
+import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
+import { buildOpportunity } from '@tests/factories/opportunity';
+import { goOffline } from '@tests/support/network';
+import { renderApp } from '@tests/support/renderApp';
+
+const job = buildOpportunity({ title: 'Driver' });
+const scholarship = buildOpportunity({ title: 'Grant', category: 'scholarship', mode: 'online' });
+
+function renderFeed(opportunities = [job, scholarship]) {
+  return renderApp({ routes: createOpportunityRoutes(opportunities) });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('a card opens its detail', async () => {
+  const { getPathname } = await renderFeed();
+
+  await pressButton(/^Driver/);
+
+  await waitFor(() => expect(getPathname()).toBe(`/o/${job.id}`));
+});
+
+test('the filter sheet applies its choices only on Show results', async () => {
+  await renderFeed();
+  await screen.findByText('Driver');
+  await pressButton('Filters');
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Online' }));
+  expect(screen.getByText('Driver')).toBeOnTheScreen();
+  await pressButton('Show results');
+
+  await waitFor(() => expect(screen.queryByText('Driver')).toBeNull());
+  expect(await screen.findByText('Grant')).toBeOnTheScreen();
+});
+
+test('filters are remembered after a restart', async () => {
+  const { restart } = await renderFeed();
+  await pressButton('Scholarships');
+
+  await restart();
+
+  expect(await screen.findByText('Grant')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Scholarships' })).toBeSelected();
+  expect(screen.queryByText('Driver')).toBeNull();
+});
+
+test('an unknown stored city is dropped and the other filters are kept', async () => {
+  const state = { category: 'job', location: { type: 'city', slug: 'atlantis' } };
+  await AsyncStorage.setItem('filters', JSON.stringify({ state, version: 0 }));
+
+  await useFiltersStore.persist.rehydrate();
+
+  expect(useFiltersStore.getState()).toMatchObject({ category: 'job', location: null });
+});
+
+test('Clear filters leaves the no-match state', async () => {
+  await renderFeed();
+  await pressButton('Competitions');
+  await screen.findByText('No opportunities match these filters');
+
+  await pressButton('Clear filters');
+
+  expect(await screen.findByText('Driver')).toBeOnTheScreen();
+});
+
+test('See all sorts the feed by deadline', async () => {
+  const deadline = addDays(getToday(), 2);
+  await renderFeed(Array.from({ length: 5 }, () => buildOpportunity({ deadline })));
+
+  await pressButton('See all');
+
+  expect(await screen.findByRole('button', { name: 'Show latest' })).toBeOnTheScreen();
+  expect(useFiltersStore.getState().sort).toBe('closing_soon');
+});
+
+test('reaching the end requests the next page', async () => {
+  const { server } = await renderFeed(Array.from({ length: 25 }, () => buildOpportunity()));
+  await screen.findByText('Latest');
+
+  await waitFor(() => {
+    fireEvent(screen.getByTestId('feed-list'), 'endReached');
+    expect(server.requests.some(({ query }) => query.cursor)).toBe(true);
+  });
+});
+
+test('a hub without opportunities invites a submission', async () => {
+  await renderFeed([]);
+
+  expect(await screen.findByRole('button', { name: 'Submit an opportunity' })).toBeOnTheScreen();
+});
+
+test('Retry loads the feed after a server error', async () => {
+  const failingRoute = defineRoute('GET', '/opportunities', () => {
+    throw new FakeHttpError(500, 'internal_error');
+  });
+  const { server } = await renderApp({ routes: [...createOpportunityRoutes(), failingRoute] });
+  await screen.findByText("Couldn't load this");
+  server.addRoutes(createOpportunityRoutes([job]));
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Driver')).toBeOnTheScreen();
+});
+
+test('a first launch offline explains what to do', async () => {
+  await goOffline();
+
+  await renderFeed();
+
+  expect(await screen.findByText('Connect once to get started')).toBeOnTheScreen();
+});
