@@ -1,0 +1,3 @@
+from tests.moderation.fixtures import moderator_client
+
+__all__ = ["moderator_client"]
