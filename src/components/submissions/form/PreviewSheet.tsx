@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EligibilityCard } from '@/components/eligibility/EligibilityCard';
+import { OpportunityDetailBody } from '@/components/opportunities/OpportunityDetailBody';
+import { Button, Sheet } from '@/components/ui';
+import type { ValidFormValues } from '@/hooks/submissions/formValues';
+import { usePostingOrganizations } from '@/hooks/submissions/usePostingOrganizations';
+
+interface PreviewSheetProps {
+  values: ValidFormValues;
+  onClose: () => void;
+}
+
+export function PreviewSheet({ values, onClose }: PreviewSheetProps): ReactElement {
+  const { t } = useTranslation('submit');
+  const organization = usePostingOrganizations().find(({ id }) => id === values.organizationId);
+  const applyUrl = values.applyUrl.trim();
+
+  return (
+    <Sheet
+      isOpen
+      layout="full"
+      title={t('preview')}
+      onClose={onClose}
+      footer={<Button variant="secondary" label={t('keepEditing')} onPress={onClose} />}
+    >
+      <OpportunityDetailBody
+        opportunity={{
+          ...values,
+          organization: organization ?? null,
+          imageUrl: values.image?.url ?? null,
+          applyUrl: applyUrl ? `https://${applyUrl.replace(/^https:\/\//i, '')}` : null,
+          contact: values.contact.trim() || null,
+        }}
+      >
+        <EligibilityCard opportunity={values} isPreview />
+      </OpportunityDetailBody>
+    </Sheet>
+  );
+}

@@ -1,0 +1,5 @@
+import type { SubmissionControl } from '@/hooks/submissions/formValues';
+
+export interface SectionProps {
+  control: SubmissionControl;
+}

@@ -1,0 +1,121 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { hasErrorCode } from '@/api/ApiError';
+import { applyFieldErrors } from '@/api/applyFieldErrors';
+import type { OpportunitySummary, Submission } from '@/api/generated';
+import { invalidateCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useOnlineGuard } from '@/hooks/data/useOnlineGuard';
+
+import type { SubmissionForm, ValidFormValues } from './formValues';
+import { handleSubmissionChange, invalidateSubmissions } from './submissionQueries';
+import {
+  createSubmission,
+  findSimilarOpportunities,
+  overwriteSubmission,
+  updateSubmission,
+} from './submissionRequests';
+
+/** Something that the user must confirm before the form is sent. */
+export type SendWarning =
+  { kind: 'duplicate'; opportunities: OpportunitySummary[] } | { kind: 'live' } | { kind: 'stale' };
+
+interface SendRequest {
+  values: ValidFormValues;
+  confirmedKind?: SendWarning['kind'];
+}
+
+interface SendOptions {
+  form: SubmissionForm;
+  /** The submission being edited; absent for a new one. */
+  original?: Submission;
+  /** Runs before each attempt. */
+  onSending: (values: ValidFormValues) => void;
+  /** Runs when the server has accepted the form, even if the screen has closed meanwhile. */
+  onSaved: () => Promise<void>;
+  /** Runs after `onSaved`, if the screen is still open. */
+  onFinished: (submission: Submission) => void;
+}
+
+interface SendSubmission {
+  isSending: boolean;
+  warning: SendWarning | null;
+  send: () => void;
+  confirmWarning: () => void;
+  dismissWarning: () => void;
+}
+
+async function sendNew({ values, confirmedKind }: SendRequest): Promise<Submission | SendWarning> {
+  const opportunities = confirmedKind ? [] : await findSimilarOpportunities(values);
+  return opportunities.length > 0 ? { kind: 'duplicate', opportunities } : createSubmission(values);
+}
+
+async function sendEdit(
+  original: Submission,
+  { values, confirmedKind }: SendRequest,
+): Promise<Submission | SendWarning> {
+  if (confirmedKind === 'stale') return overwriteSubmission(original.id, values);
+  if (original.status === 'live' && !confirmedKind) return { kind: 'live' };
+  return updateSubmission(original.id, values).catch((error: unknown) => {
+    if (hasErrorCode(error, 'stale_version')) return { kind: 'stale' };
+    throw error;
+  });
+}
+
+export function useSendSubmission({
+  form,
+  original,
+  onSending,
+  onSaved,
+  onFinished,
+}: SendOptions): SendSubmission {
+  const runIfOnline = useOnlineGuard();
+  const [warning, setWarning] = useState<SendWarning | null>(null);
+  const mutation = useMutation({
+    mutationFn: (request: SendRequest) =>
+      original ? sendEdit(original, request) : sendNew(request),
+    onMutate: ({ values }) => onSending(values),
+    onSuccess: async (result, { values }) => {
+      if ('kind' in result) return;
+      await onSaved();
+      handleSubmissionChange(result);
+      if (values.acceptsPostingRules) void invalidateCurrentUser();
+    },
+  });
+
+  function handleError(error: Error, onRetry: () => void): void {
+    if (hasErrorCode(error, 'idempotency_key_reused'))
+      form.setValue('idempotencyKey', randomUUID());
+    if (hasErrorCode(error, 'illegal_transition')) void invalidateSubmissions();
+    if (hasErrorCode(error, 'posting_suspended')) void invalidateCurrentUser();
+    applyFieldErrors(error, form, {
+      namespace: 'submit',
+      fieldNames: { imageId: 'image' },
+      onRetry,
+    });
+  }
+
+  function sendForm(confirmedKind?: SendWarning['kind']): void {
+    setWarning(null);
+    runIfOnline(
+      form.handleSubmit((values) =>
+        mutation.mutate(
+          { values, confirmedKind },
+          {
+            onSuccess: (result) => ('kind' in result ? setWarning(result) : onFinished(result)),
+            onError: (error) => handleError(error, () => sendForm(confirmedKind)),
+          },
+        ),
+      ),
+    );
+  }
+
+  return {
+    isSending: mutation.isPending,
+    warning,
+    send: () => sendForm(),
+    confirmWarning: () => sendForm(warning?.kind),
+    dismissWarning: () => setWarning(null),
+  };
+}

@@ -1,0 +1,35 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { hideToast } from '@/utils/toast';
+import { goOffline } from '@tests/support/network';
+import {
+  acceptPostingRules,
+  fillSubmitForm,
+  pressButton,
+  waitForDraft,
+} from '@tests/support/submitForm';
+
+import { callApi } from './support/backend';
+import { launchApp } from './support/launchApp';
+import { signIn } from './support/signIn';
+
+test('in airplane mode Submit shows the offline toast and keeps the draft', async () => {
+  const user = await signIn();
+  await goOffline();
+  const app = await launchApp({ url: '/', signedInAs: user });
+
+  await pressButton('Submit');
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+
+  await fillSubmitForm({ title: 'Written without signal' });
+  await acceptPostingRules();
+  act(() => hideToast());
+  await pressButton('Send for review');
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect((await callApi(user, 'GET', '/me/submissions')).items).toEqual([]);
+
+  await waitForDraft('Written without signal');
+  await app.restart({ url: '/submit' });
+  await pressButton('Continue draft');
+  expect(await screen.findByDisplayValue('Written without signal')).toBeOnTheScreen();
+});

@@ -1,0 +1,40 @@
+import type { Submission } from '@/api/generated';
+import { addDays, getToday } from '@/utils/dates';
+
+export function buildSubmission(overrides: Partial<Submission> = {}): Submission {
+  return {
+    id: 'submission-1',
+    category: 'job',
+    title: 'Field Officer',
+    description: 'Visit villages and record the results of each survey.',
+    eligibility: '',
+    benefits: '',
+    city: 'quetta',
+    region: 'quetta',
+    mode: 'onsite',
+    startDate: null,
+    endDate: null,
+    deadline: addDays(getToday(), 10),
+    howToApply: '',
+    applyUrl: 'https://example.org/apply',
+    contact: null,
+    tags: [],
+    criteria: null,
+    organization: null,
+    organizationId: null,
+    imageId: null,
+    imageUrl: null,
+    thumbnailUrl: null,
+    status: 'pending',
+    rejectReason: null,
+    archiveReason: null,
+    version: 1,
+    createdAt: new Date().toISOString(),
+    updatedAt: new Date().toISOString(),
+    approvedAt: null,
+    isOwn: true,
+    canEdit: true,
+    canWithdraw: true,
+    ...overrides,
+  };
+}

@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { addDays, getToday } from '@/utils/dates';
+
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function pickDate(label, date) {
+  await pressButton(label);
+  fireEvent.changeText(screen.getByTestId('date-picker'), date);
+}
+
+export async function acceptPostingRules() {
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'I accept the posting rules' }));
+}
+
+/** Fills every required field of the open Submit form. */
+export async function fillSubmitForm({
+  title = 'Solar Installation Course',
+  deadline = addDays(getToday(), 10),
+  applyUrl = 'www.example.org/apply',
+} = {}) {
+  await typeText('Title', title);
+  await typeText('Description', 'Two weeks of practical training for beginners.');
+  await typeText('Link to apply', applyUrl);
+  fireEvent.press(screen.getByRole('radio', { name: 'Job' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'On-site' }));
+  await pressButton('City');
+  await typeText('Search city or district', 'Turbat');
+  fireEvent.press(await screen.findByRole('radio', { name: /^Turbat/ }));
+  await pickDate('Deadline', deadline);
+}
+
+/** Draft writes are debounced, and a restart in a test has no background event to flush them. */
+export async function waitForDraft(expectedText) {
+  await waitFor(async () => {
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.includes('draft:submit'));
+    expect(String(await AsyncStorage.multiGet(keys))).toContain(expectedText);
+  });
+}
