@@ -10,11 +10,13 @@ from dareecha.database import create_database_engine, create_session_factory
 from dareecha.error_handlers import register_error_handlers
 from dareecha.errors import ErrorResponse
 from dareecha.events import EventListener
+from dareecha.jobs.scheduler import run_scheduler
 from dareecha.logs import configure_logging
 from dareecha.middleware.public_cache import PublicCacheMiddleware
 from dareecha.middleware.request_limits import RequestLimitsMiddleware
 from dareecha.middleware.request_log import RequestLogMiddleware
 from dareecha.middleware.unhandled_errors import UnhandledErrorMiddleware
+from dareecha.notifications.broadcaster import NotificationBroadcaster
 from dareecha.response_cache import PUBLIC_DATA_CHANNEL, ResponseCache
 from dareecha.routes import ROUTERS
 from dareecha.settings import Settings
@@ -22,12 +24,17 @@ from dareecha.settings import Settings
 
 @asynccontextmanager
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
-    listener_task = asyncio.create_task(app.state.event_listener.run())
+    tasks = [
+        asyncio.create_task(app.state.event_listener.run()),
+        asyncio.create_task(app.state.notification_broadcaster.run()),
+    ]
     try:
-        yield
+        async with run_scheduler(app.state.settings):
+            yield
     finally:
-        listener_task.cancel()
-        await asyncio.wait([listener_task])
+        for task in tasks:
+            task.cancel()
+        await asyncio.wait(tasks)
         await app.state.engine.dispose()
         await app.state.read_engine.dispose()
 
@@ -80,5 +87,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.session_factory.configure(info={"response_cache": response_cache})
     app.state.event_listener = EventListener(settings.database_url)
     app.state.event_listener.subscribe(PUBLIC_DATA_CHANNEL, lambda _: response_cache.clear())
+    app.state.notification_broadcaster = NotificationBroadcaster(
+        app.state.session_factory, app.state.event_listener
+    )
     _add_middleware(app, settings)
     return app
