@@ -1,7 +1,7 @@
 import Fuse from 'fuse.js';
 
 import type { OpportunityDetail, OpportunitySummary } from '@/api/generated';
-import { normalizeSearchText } from '@/utils/normalizeSearchText';
+import { normalizeWords, tokenizeQuery } from '@/utils/searchWords';
 
 import { getLocationTerms } from './getLocationTerms';
 
@@ -9,8 +9,6 @@ import { getLocationTerms } from './getLocationTerms';
 const MIN_FUZZY_TOKEN_LENGTH = 5;
 /** Allows one wrong letter in five. */
 const FUZZY_THRESHOLD = 0.2;
-/** Whitespace, Latin and Urdu punctuation, except the + and # of "C++" and "C#". */
-const SEPARATOR_PATTERN = /[\s!"$-*,-/:-@[-`{-~\u060C\u061B\u061F\u06D4\u2010-\u2027]+/g;
 const RANKS = { heading: 0, fuzzyHeading: 1, description: 2 };
 
 type Searchable = OpportunitySummary & Partial<Pick<OpportunityDetail, 'description' | 'tags'>>;
@@ -23,11 +21,6 @@ interface SearchDocument {
 
 const documents = new WeakMap<Searchable, SearchDocument>();
 
-/** Returns normalized words, each preceded by one space. */
-function normalizeWords(text: string): string {
-  return normalizeSearchText(text).replace(SEPARATOR_PATTERN, ' ').replace(/^ ?/, ' ');
-}
-
 function getDocument(opportunity: Searchable): SearchDocument {
   const { title, organization, city, tags = [], description = '' } = opportunity;
   const document = documents.get(opportunity) ?? {
@@ -38,12 +31,6 @@ function getDocument(opportunity: Searchable): SearchDocument {
   };
   documents.set(opportunity, document);
   return document;
-}
-
-/** Splits `query` into words and removes English plural endings, so that "jobs" finds "job". */
-function tokenizeQuery(query: string): string[] {
-  const words = normalizeWords(query).split(' ').filter(Boolean);
-  return [...new Set(words.map((word) => word.replace(/^([a-z]{3,})s$/, '$1')))];
 }
 
 function findFuzzyIndexes(token: string, texts: string[]): Set<number> {
