@@ -23,11 +23,12 @@ export function startDataLayer(apiBaseUrl: string, tokenStorage: TokenStorage): 
   return {
     restoration: Promise.all([restoreSession(tokenStorage), restoreOpportunityHead()]),
     stop: () => {
-      cancelOpportunitySync();
       stopQueryPersistence();
       stopConnectivityMonitor();
-      queryClient.clear();
+      // Leaving the offline state starts a sync, so the sync is cancelled after it.
       resetConnectivity();
+      cancelOpportunitySync();
+      queryClient.clear();
       unloadOpportunityCache();
       useSessionStore.setState(useSessionStore.getInitialState());
     },

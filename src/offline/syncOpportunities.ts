@@ -50,6 +50,7 @@ async function applyManifest(manifest: StoredManifest, downloads: CacheEntry[]):
 }
 
 async function syncManifest(signal: AbortSignal): Promise<ManifestResult> {
+  if (signal.aborted) return 'stale';
   await loadOpportunityCache();
   const previous = useOpportunityCache.getState().manifest;
   const { status, data, headers } = await getSyncManifest({
