@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AuthHost } from '@/components/auth/AuthHost';
 import { AppEffects } from '@/components/navigation/AppEffects';
 import { InterfaceProvider } from '@/components/navigation/InterfaceProvider';
+import { AppliedPromptSheet } from '@/components/saved/AppliedPromptSheet';
 import { useLayoutDirectionSync } from '@/hooks/language/useLayoutDirectionSync';
 import { useIsInterfaceReady } from '@/hooks/theme/useIsInterfaceReady';
 
@@ -37,6 +38,7 @@ export default function RootLayout(): ReactElement | null {
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         />
         <AppEffects />
+        <AppliedPromptSheet />
       </AuthHost>
     </InterfaceProvider>
   );
