@@ -6,7 +6,7 @@ import { callApi } from './support/backend';
 import { launchApp } from './support/launchApp';
 import { signIn } from './support/signIn';
 
-test('10: five wrong PINs show a lock message for 15 minutes', async () => {
+test('five wrong PINs show a lock message for 15 minutes', async () => {
   const user = await signIn();
   await callApi(user, 'PUT', '/me/pin', { pin: '0042' });
   const app = await launchApp({ url: '/settings', signedInAs: user });

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListRow } from '@/components/ui';
+import { ReminderSettingsRow } from '@/components/saved/ReminderSettingsRow';
+import { Card, Divider, ListRow } from '@/components/ui';
 
 import { SettingsSection } from './SettingsSection';
 
@@ -18,6 +19,8 @@ export function NotificationSection(): ReactElement {
           subtitle={t('notifications.alertsHint')}
           onPress={() => router.push('/settings/alerts')}
         />
+        <Divider />
+        <ReminderSettingsRow />
       </Card>
     </SettingsSection>
   );

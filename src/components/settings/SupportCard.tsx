@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Card, Icon, ListRow } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAbout } from '@/hooks/settings/useAbout';
+import { extractContactLinks } from '@/utils/contactLinks';
 import { isolateLeftToRight } from '@/utils/textDirection';
 import { showToast } from '@/utils/toast';
-
-/** The operator's contact is free text: an email address, a link or anything else. */
-function getContactUrl(contact: string): string | null {
-  if (z.email().safeParse(contact).success) return `mailto:${contact}`;
-  return contact.startsWith('https://') ? contact : null;
-}
 
 /** Renders nothing when the operator has configured no contact. */
 export function SupportCard(): ReactElement | null {
@@ -27,11 +21,11 @@ export function SupportCard(): ReactElement | null {
   }
 
   function openContact(text: string): void {
-    const url = getContactUrl(text);
-    if (url === null) {
+    const [link] = extractContactLinks(text);
+    if (link === undefined) {
       copyContact(text);
     } else {
-      linkOpener.openUrl(url).catch(() => copyContact(text));
+      linkOpener.openUrl(link.url).catch(() => copyContact(text));
     }
   }
 

@@ -1,15 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { usePreferencesStore } from '@/stores/preferences';
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
+import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
+import { createSavedItemRoutes } from '@dev/fakeServer/savedItemRoutes';
+import { buildOpportunity } from '@tests/factories/opportunity';
 import { enterPin } from '@tests/support/enterPin';
 import { goOffline, goOnline } from '@tests/support/network';
 import { renderApp } from '@tests/support/renderApp';
 
 function renderSettings({ url = '/settings', signedInAs = 'user-1', hasPin = true } = {}) {
-  const routes = [...createOpportunityRoutes([]), ...createAuthRoutes({ hasPin })];
+  const opportunities = [buildOpportunity({ title: 'Field Officer' })];
+  const routes = [
+    ...createOpportunityRoutes(opportunities),
+    ...createSavedItemRoutes({ opportunities }),
+    ...createProfileRoutes(),
+    ...createAuthRoutes({ hasPin }),
+  ];
   return renderApp({ url, signedInAs, routes });
 }
 
@@ -52,7 +62,8 @@ test('the language can be changed', async () => {
 });
 
 test('sign-out revokes the session, erases the account and opens the feed', async () => {
-  const { server, services, getPathname } = await renderSettings();
+  const { server, services, getPathname } = await renderSettings({ url: '/saved' });
+  act(() => router.push('/settings'));
   await screen.findByText('Change PIN');
 
   await signOut();
@@ -61,6 +72,18 @@ test('sign-out revokes the session, erases the account and opens the feed', asyn
   expect(await services.tokenStorage.getToken()).toBeNull();
   expect((await AsyncStorage.getAllKeys()).join()).not.toContain('user-1');
   expect(getPathname()).toBe('/');
+});
+
+test('sign-out warns about queued changes', async () => {
+  await renderSettings({ url: '/' });
+  await screen.findByRole('button', { name: 'Save Field Officer' });
+  await goOffline();
+  await pressButton('Save Field Officer');
+  act(() => router.push('/settings'));
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/1 change to your saved items/)).toBeOnTheScreen();
 });
 
 test('an offline sign-out is revoked after a restart and a reconnection', async () => {
