@@ -42,7 +42,7 @@ export async function restoreOpportunityHead(): Promise<void> {
   useOpportunityCache.setState({ head, syncedAt });
 }
 
-function pickCardFields(opportunity: OpportunitySummary): OpportunitySummary {
+export function pickCardFields(opportunity: OpportunitySummary): OpportunitySummary {
   const { id, category, title, city, region, mode, deadline, approvedAt, organization, criteria } =
     opportunity;
   return { id, category, title, city, region, mode, deadline, approvedAt, organization, criteria };

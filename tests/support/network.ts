@@ -3,6 +3,7 @@ import axios, { AxiosError } from 'axios';
 
 import { createAxiosAdapter } from '@dev/fakeServer/createAxiosAdapter';
 import { createFakeServer } from '@dev/fakeServer/createFakeServer';
+import { createSavedItemRoutes } from '@dev/fakeServer/savedItemRoutes';
 import { setNetInfoConnected } from '@tests/setup/netInfoMock';
 
 /** Requests to this origin reach the fake server; all others use HTTP. */
@@ -10,7 +11,12 @@ export const fakeApiUrl = 'https://api.dareecha.test';
 
 const httpAdapter = axios.getAdapter('http');
 
-let fakeServer = createFakeServer();
+/** Serves what the app requests on every signed-in launch. */
+function createDefaultServer() {
+  return createFakeServer([...createSavedItemRoutes()]);
+}
+
+let fakeServer = createDefaultServer();
 let isConnected = true;
 let failureRules = [];
 
@@ -53,7 +59,7 @@ export function failRequests(matches, { isTimeout = false } = {}) {
 }
 
 export function resetNetwork() {
-  fakeServer = createFakeServer();
+  fakeServer = createDefaultServer();
   failureRules = [];
   setConnected(true);
 }

@@ -55,6 +55,15 @@ it('shows a saved copy offline, closed once its deadline has passed', async () =
   expect(result.current.opportunity).toEqual({ ...savedCopy, availability: 'closed' });
 });
 
+it('prefers a saved copy with a later revision', async () => {
+  const savedCopy = { ...opportunity, revision: opportunity.revision + 1, availability: 'removed' };
+  const { result } = await renderOpportunity(opportunity.id, savedCopy);
+
+  await act(() => startOpportunitySync().completion);
+
+  expect(result.current.opportunity).toEqual(savedCopy);
+});
+
 it('has the offline status without any copy', async () => {
   await goOffline();
 

@@ -35,7 +35,7 @@ function getEntryUpdatedAt(id: string): number {
 
 /**
  * One opportunity, from the cache when it is there; a recently synced one needs no request.
- * `savedCopy` is shown when neither the cache nor the server has supplied it.
+ * `savedCopy` is shown when neither the cache nor the server has supplied its revision.
  */
 export function useOpportunity(id: string, savedCopy?: OpportunityDetail): OpportunityResult {
   const today = useToday();
@@ -59,7 +59,9 @@ export function useOpportunity(id: string, savedCopy?: OpportunityDetail): Oppor
 
   // A sync can be newer than `data`, but it does not override a known closure.
   const isCacheNewer = isOffline && data?.availability === 'open';
-  const opportunity = (isCacheNewer ? cachedCopy : undefined) ?? data ?? cachedCopy ?? savedCopy;
+  const publicCopy = (isCacheNewer ? cachedCopy : undefined) ?? data ?? cachedCopy;
+  const isSavedCopyNewer = savedCopy && (!publicCopy || savedCopy.revision > publicCopy.revision);
+  const opportunity = isSavedCopyNewer ? savedCopy : publicCopy;
   const status = useQueryStatus({
     data: opportunity,
     error,

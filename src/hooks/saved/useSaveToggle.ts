@@ -1,0 +1,47 @@
+import type { OpportunitySummary } from '@/api/generated';
+import { useServices } from '@/contexts/ServicesContext';
+import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
+import { requestNotificationPermission } from '@/hooks/data/useNotificationPermission';
+import type { LocalNotifications } from '@/services/localNotifications';
+import { useReminderSettings } from '@/stores/reminderSettings';
+
+import { changeSavedItem, removeSavedEntry } from './savedActions';
+import { useSavedEntry } from './useSavedEntry';
+
+interface SaveToggle {
+  isSaved: boolean;
+  toggleSaved: () => void;
+}
+
+/** The first save on a phone is when reminders first matter. */
+function requestReminderPermissionOnce(localNotifications: LocalNotifications): void {
+  const { isEnabled, hasRequestedPermission } = useReminderSettings.getState();
+  if (!isEnabled || hasRequestedPermission) return;
+  useReminderSettings.setState({ hasRequestedPermission: true });
+  void requestNotificationPermission(localNotifications);
+}
+
+/** A visitor is asked to sign in, and the save then continues. */
+export function useSaveToggle(opportunity: OpportunitySummary, onSaved: () => void): SaveToggle {
+  const { haptics, localNotifications } = useServices();
+  const requireSignIn = useRequireSignIn();
+  const entry = useSavedEntry(opportunity.id);
+
+  function saveOpportunity(): void {
+    if (!changeSavedItem('save', opportunity)) return;
+    haptics.playImpact();
+    onSaved();
+    requestReminderPermissionOnce(localNotifications);
+  }
+
+  function toggleSaved(): void {
+    if (entry) {
+      haptics.playImpact();
+      removeSavedEntry(entry);
+    } else {
+      requireSignIn('save', saveOpportunity);
+    }
+  }
+
+  return { isSaved: entry !== undefined, toggleSaved };
+}
