@@ -1,12 +1,17 @@
 import { scene } from '../support/scene';
 
-const newestTitle = /^Undergraduate Merit Scholarship/;
+const newestTitle = /^Undergraduate Merit Scholarship[,،]/;
 
 scene('feed', async ({ page, app, t, capture }) => {
   await app.signIn('student');
   await app.open('/');
   await page.getByText(t('feed:closingSoon')).waitFor();
   await capture('feed');
+
+  await page.getByRole('button', { name: t('feed:forYou'), exact: true }).click();
+  await page.getByText(t('feed:forYouHint')).waitFor();
+  await capture('feed-for-you');
+  await page.getByRole('button', { name: t('all'), exact: true }).click();
 
   await page.getByRole('button', { name: t('feed:filters.title') }).click();
   await page.getByRole('radio', { name: t('opportunity:categoriesPlural.volunteering') }).click();
@@ -26,6 +31,7 @@ scene('feed', async ({ page, app, t, capture }) => {
   await page.getByRole('button', { name: t('feed:filters.clear') }).click();
   await page.getByRole('button', { name: newestTitle }).waitFor();
   await app.goOffline();
+  await page.reload();
   await page.getByRole('status').first().waitFor();
   await capture('feed-offline');
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineState } from '@/components/feedback/OfflineState';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { AlertMeButton } from '@/components/notifications/AlertMeButton';
 import { OpportunityListSkeleton } from '@/components/opportunities/OpportunityListSkeleton';
 import { EmptyState } from '@/components/ui';
 import { useLanguage } from '@/hooks/language/useLanguage';
@@ -11,6 +12,7 @@ import type { OpportunityList } from '@/hooks/opportunities/useOpportunityPages'
 import {
   DEFAULT_FILTERS,
   hasActiveFilters,
+  toOpportunityFilters,
   updateFilters,
   type FeedFilters,
 } from '@/stores/filters';
@@ -46,7 +48,9 @@ export function FeedEmptyState({ feed, filters }: FeedEmptyStateProps): ReactEle
         title={t('noMatch.title')}
         message={location ? t('noMatch.messageWithLocation', { location }) : t('noMatch.message')}
         action={{ label: t('filters.clear'), onPress: () => updateFilters(DEFAULT_FILTERS) }}
-      />
+      >
+        <AlertMeButton filters={toOpportunityFilters(filters)} />
+      </EmptyState>
     );
   }
   if (isFromCache) {

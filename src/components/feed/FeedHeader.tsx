@@ -1,25 +1,35 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import type { Category } from '@/api/generated';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { useCategoryOptions } from '@/components/opportunities/useOpportunityOptions';
-import { SearchBox, TabHeader } from '@/components/ui';
-import { spacing } from '@/constants/theme';
-import type { FeedFilters } from '@/stores/filters';
+import { SearchBox, TabHeader, type Option } from '@/components/ui';
+import { updateFilters, type FeedFilters } from '@/stores/filters';
 
 import { FilterButton } from './FilterButton';
 import { FilterChips } from './FilterChips';
 import { LocationButton } from './LocationButton';
+import { searchRowStyles } from './searchRowStyles';
+
+export type FeedChip = 'all' | 'forYou' | Category;
 
 interface FeedHeaderProps {
   filters: FeedFilters;
-  onChange: (changes: Partial<FeedFilters>) => void;
+  selectedChip: FeedChip;
+  onSelectChip: (chip: FeedChip) => void;
 }
 
-export function FeedHeader({ filters, onChange }: FeedHeaderProps): ReactElement {
+export function FeedHeader({ filters, selectedChip, onSelectChip }: FeedHeaderProps): ReactElement {
   const { t } = useTranslation(['feed', 'common']);
   const categoryOptions = useCategoryOptions('plural');
+  const chips: Option<FeedChip>[] = [
+    { value: 'all', label: t('common:all') },
+    { value: 'forYou', label: t('forYou'), icon: 'auto-awesome' },
+    ...categoryOptions,
+  ];
 
   return (
     <View>
@@ -27,35 +37,24 @@ export function FeedHeader({ filters, onChange }: FeedHeaderProps): ReactElement
         title={t('common:appName')}
         hasLogo
         actions={
-          <LocationButton
-            location={filters.location}
-            onChange={(location) => onChange({ location })}
-          />
+          <>
+            <LocationButton
+              location={filters.location}
+              onChange={(location) => updateFilters({ location })}
+            />
+            <NotificationBell />
+          </>
         }
       />
-      <View style={styles.searchRow}>
+      <View style={searchRowStyles.row}>
         <SearchBox
           placeholder={t('search')}
           onPress={() => router.push('/search')}
-          style={styles.searchBox}
+          style={searchRowStyles.searchBox}
         />
-        <FilterButton filters={filters} onChange={onChange} />
+        <FilterButton filters={filters} onChange={updateFilters} />
       </View>
-      <FilterChips
-        options={[{ value: 'all', label: t('common:all') }, ...categoryOptions]}
-        value={filters.category ?? 'all'}
-        onChange={(value) => onChange({ category: value === 'all' ? null : value })}
-      />
+      <FilterChips options={chips} value={selectedChip} onChange={onSelectChip} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  searchRow: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  searchBox: { flex: 1 },
-});

@@ -92,6 +92,14 @@ test('reaching the end requests the next page', async () => {
   });
 });
 
+test('For you asks a visitor to sign in', async () => {
+  await renderFeed();
+
+  await pressButton('For you');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
 test('a hub without opportunities invites a submission', async () => {
   await renderFeed([]);
 

@@ -61,7 +61,10 @@ export function LocationList({
   }
 
   function renderItem({ item, index }: { item: Location; index: number }): ReactElement {
-    if (item.type === 'city' || isSearching) return renderRow(item);
+    if (isSearching) return renderRow(item);
+    if (item.type === 'city') {
+      return <View style={hasRegions && styles.indented}>{renderRow(item)}</View>;
+    }
     return (
       <View style={styles.region}>
         {(index > 0 || hasAllOption) && <Divider />}
@@ -109,5 +112,7 @@ const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   region: { gap: spacing.xs, paddingTop: spacing.xs },
+  // Aligns a city's name with the name of its region, which follows an icon.
+  indented: { paddingStart: 50 },
   heading: { paddingTop: spacing.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OpportunityDetail } from '@/api/generated';
-import { Button } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { useLayoutDirection } from '@/hooks/language/useLanguage';
 import { useOpenLink } from '@/hooks/links/useOpenLink';
 import { useAppliedPrompt } from '@/hooks/saved/useAppliedPrompt';
@@ -20,10 +20,10 @@ export function ApplyButton({ opportunity }: { opportunity: OpportunityDetail })
   const link = getApplicationLink(opportunity);
 
   if (opportunity.availability === 'closed') {
-    return <Button variant="secondary" icon="lock" label={t('apply.closed')} disabled />;
+    return <Notice tone="neutral" icon="lock" title={t('apply.closed')} />;
   }
   if (!link) {
-    return <Button variant="secondary" label={t('apply.noLink')} disabled />;
+    return <Notice title={t('apply.noLink')} />;
   }
 
   async function openApplication(url: string): Promise<void> {

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { OpportunityDetail } from '@/api/generated';
+import { EligibilityCard } from '@/components/eligibility/EligibilityCard';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { AppliedToggle } from '@/components/saved/AppliedToggle';
 import { SaveButton } from '@/components/saved/SaveButton';
-import { ButtonRow, Notice, ScrollScreen, StackHeader } from '@/components/ui';
+import { Notice, ScrollScreen, StackHeader } from '@/components/ui';
 
 import { ApplyButton } from './ApplyButton';
 import { OpportunityDetailBody } from './OpportunityDetailBody';
@@ -33,10 +35,12 @@ export function OpportunityDetailScreen({
         />
       }
       footer={
-        <ButtonRow stretch="last">
+        <View style={styles.footer}>
           <SaveButton opportunity={opportunity} variant="outlined" />
-          <ApplyButton opportunity={opportunity} />
-        </ButtonRow>
+          <View style={styles.apply}>
+            <ApplyButton opportunity={opportunity} />
+          </View>
+        </View>
       }
     >
       <OfflineBanner />
@@ -53,9 +57,16 @@ export function OpportunityDetailScreen({
         onOrganizationPress={
           organization ? () => router.push(`/organizations/${organization.id}`) : undefined
         }
-      />
+      >
+        <EligibilityCard opportunity={opportunity} />
+      </OpportunityDetailBody>
       <AppliedToggle opportunity={opportunity} />
       <OpportunityFootnote approvedAt={opportunity.approvedAt} />
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  apply: { flex: 1 },
+});

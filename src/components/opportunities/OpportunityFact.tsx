@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconTile, Text, type IconName } from '@/components/ui';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface OpportunityFactProps {
   icon: IconName;
@@ -11,13 +9,10 @@ interface OpportunityFactProps {
   value: string;
 }
 
-/** One cell of a wrapping grid: two per row, or one when the text is enlarged. */
+/** One cell of a wrapping grid: two per row, or one when its text needs more than half. */
 export function OpportunityFact({ icon, label, value }: OpportunityFactProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '49%';
-
   return (
-    <View accessible style={[styles.fact, { width }]}>
+    <View accessible style={styles.fact}>
       <IconTile icon={icon} />
       <View style={styles.labels}>
         <Text variant="caption" color="textSecondary">
@@ -32,6 +27,6 @@ export function OpportunityFact({ icon, label, value }: OpportunityFactProps): R
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  labels: { flex: 1 },
+  fact: { minWidth: '49%', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10 },
+  labels: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FilterButton } from '@/components/feed/FilterButton';
 import { FilterChips } from '@/components/feed/FilterChips';
 import { LocationButton } from '@/components/feed/LocationButton';
+import { searchRowStyles } from '@/components/feed/searchRowStyles';
 import { useCategoryOptions } from '@/components/opportunities/useOpportunityOptions';
 import { IconButton, SearchBox, Text } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
@@ -43,7 +44,7 @@ export function SearchHeader({
           onChange={(location) => onChangeFilters({ location })}
         />
       </View>
-      <View style={styles.searchRow}>
+      <View style={searchRowStyles.row}>
         <SearchBox
           placeholder={t('search')}
           value={text}
@@ -51,7 +52,7 @@ export function SearchHeader({
           onSubmitEditing={() => onSubmit()}
           maxLength={MAX_QUERY_LENGTH}
           autoFocus
-          style={styles.searchBox}
+          style={searchRowStyles.searchBox}
         />
         <FilterButton filters={filters} onChange={onChangeFilters} />
       </View>
@@ -74,11 +75,4 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.md,
   },
   title: { flexGrow: 1, flexShrink: 0 },
-  searchRow: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  searchBox: { flex: 1 },
 });

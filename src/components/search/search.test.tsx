@@ -2,7 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { endSession } from '@/stores/session';
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
+import { createNotificationRoutes } from '@dev/fakeServer/notificationRoutes';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
+import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
+import { createSavedItemRoutes } from '@dev/fakeServer/savedItemRoutes';
 import { buildOpportunity } from '@tests/factories/opportunity';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -12,7 +15,13 @@ const opportunities = [
 ];
 
 async function searchFor(text, options = {}) {
-  const routes = [...createOpportunityRoutes(opportunities), ...createAuthRoutes()];
+  const routes = [
+    ...createOpportunityRoutes(opportunities),
+    ...createAuthRoutes(),
+    ...createNotificationRoutes(),
+    ...createProfileRoutes(),
+    ...createSavedItemRoutes(),
+  ];
   const app = await renderApp({ url: '/search', routes, ...options });
   await screen.findByText('What are you looking for?');
   fireEvent.changeText(screen.getByRole('searchbox'), text);
