@@ -2,13 +2,34 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, insert, literal, select
+from sqlalchemy import Select, exists, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.auth.models import User
-from dareecha.notifications.enums import NotificationEvent
-from dareecha.notifications.models import Notification
+from dareecha.clock import get_current_time
+from dareecha.notifications.enums import NotificationEvent, NotificationType
+from dareecha.notifications.models import Notification, NotificationPreference
 from dareecha.notifications.templates import TEMPLATES
+
+# The payload is "<first id>:<last id>" of the rows that one statement wrote.
+NOTIFICATIONS_CHANNEL = "notifications_created"
+
+ACCOUNT_UPDATE_TYPES = (NotificationType.ID_UPDATE, NotificationType.SUBMISSION_STATUS)
+
+
+def _select_recipients(user_ids: Select[UUID], notification_type: NotificationType) -> Select[UUID]:
+    # FOR KEY SHARE skips an account that is being deleted, which would violate the foreign key.
+    recipients = (
+        select(User.id)
+        .where(User.id.in_(user_ids.correlate(None)))
+        .with_for_update(read=True, key_share=True, of=User)
+    )
+    if notification_type not in ACCOUNT_UPDATE_TYPES:
+        return recipients
+    has_opted_out = exists().where(
+        NotificationPreference.user_id == User.id, ~NotificationPreference.account_updates
+    )
+    return recipients.where(~has_opted_out)
 
 
 async def notify_users(
@@ -19,7 +40,7 @@ async def notify_users(
     parameters: dict[str, str],
     target_id: UUID | None = None,
 ) -> None:
-    """Write one row for each id that `user_ids` selects, in a single INSERT ... SELECT."""
+    """Write one row for each id that `user_ids` selects, and publish them, in one statement."""
     template = TEMPLATES[event]
     values = {
         "type": template.type,
@@ -28,12 +49,23 @@ async def notify_users(
         "title": template.title.format_map(parameters),
         "body": template.body.format_map(parameters),
         "target_id": target_id,
+        "read": False,
+        "created_at": get_current_time(),
     }
     columns = Notification.__table__.c
-    rows = user_ids.add_columns(
+    rows = _select_recipients(user_ids, template.type).add_columns(
         *(literal(value, columns[name].type) for name, value in values.items())
     )
-    await session.execute(insert(Notification).from_select(["user_id", *values], rows))
+    inserted = (
+        insert(Notification)
+        .from_select(["user_id", *values], rows)
+        .returning(Notification.id)
+        .cte()
+    )
+    id_range = func.concat(func.min(inserted.c.id), ":", func.max(inserted.c.id))
+    await session.execute(
+        select(func.pg_notify(NOTIFICATIONS_CHANNEL, id_range)).having(func.count() > 0)
+    )
 
 
 async def notify_user(

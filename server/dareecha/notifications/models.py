@@ -34,6 +34,7 @@ class NotificationPreference(Base):
     """No category means no opportunity alerts. No city means every city."""
 
     __tablename__ = "notification_preferences"
+    __table_args__ = (Index(None, "device_token", unique=True),)
 
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
