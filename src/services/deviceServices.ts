@@ -9,14 +9,17 @@ import { imagePicker } from './imagePicker';
 import { layoutDirection } from './layoutDirection';
 import { linkOpener } from './linkOpener';
 import { localNotifications } from './localNotifications';
-import { pushGateway } from './pushGateway';
+import { backgroundPolling } from './push/backgroundPolling';
+import { createPushGateway } from './push/createPushGateway';
 import { QrScanner } from './QrScanner';
 import type { Services } from './Services';
 import { shareSheet } from './shareSheet';
 import { tokenStorage } from './tokenStorage';
 
+const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
 export const deviceServices: Services = {
-  apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
+  apiUrl,
   authBrowser,
   cameraPermission,
   clipboard,
@@ -25,7 +28,13 @@ export const deviceServices: Services = {
   layoutDirection,
   linkOpener,
   localNotifications,
-  pushGateway,
+  pushGateway: createPushGateway({
+    apiUrl,
+    backgroundPolling,
+    createSocket: (url) => new WebSocket(url),
+    localNotifications,
+    tokenStorage,
+  }),
   shareSheet,
   tokenStorage,
   DatePicker,

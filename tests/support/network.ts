@@ -3,6 +3,7 @@ import axios, { AxiosError } from 'axios';
 
 import { createAxiosAdapter } from '@dev/fakeServer/createAxiosAdapter';
 import { createFakeServer } from '@dev/fakeServer/createFakeServer';
+import { createNotificationRoutes } from '@dev/fakeServer/notificationRoutes';
 import { createSavedItemRoutes } from '@dev/fakeServer/savedItemRoutes';
 import { setNetInfoConnected } from '@tests/setup/netInfoMock';
 
@@ -13,7 +14,7 @@ const httpAdapter = axios.getAdapter('http');
 
 /** Serves what the app requests on every signed-in launch. */
 function createDefaultServer() {
-  return createFakeServer([...createSavedItemRoutes()]);
+  return createFakeServer([...createNotificationRoutes(), ...createSavedItemRoutes()]);
 }
 
 let fakeServer = createDefaultServer();

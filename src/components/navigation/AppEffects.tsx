@@ -1,4 +1,7 @@
 import { useExpiredSessionRedirect } from '@/hooks/data/useExpiredSessionRedirect';
+import { useDeviceRegistration } from '@/hooks/notifications/useDeviceRegistration';
+import { useNotificationTaps } from '@/hooks/notifications/useNotificationTaps';
+import { usePushMessages } from '@/hooks/notifications/usePushMessages';
 import { useOpportunitySync } from '@/hooks/opportunities/useOpportunitySync';
 import { useReminderSync } from '@/hooks/saved/useReminderSync';
 import { useSaveQueueReplay } from '@/hooks/saved/useSaveQueueReplay';
@@ -9,5 +12,8 @@ export function AppEffects(): null {
   useExpiredSessionRedirect();
   useSaveQueueReplay();
   useReminderSync();
+  useDeviceRegistration();
+  usePushMessages();
+  useNotificationTaps();
   return null;
 }
