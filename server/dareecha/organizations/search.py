@@ -10,9 +10,11 @@ _TOKENS_BY_CITY = {slug: split_tokens(" ".join(list_location_names(slug))) for s
 
 
 def _build_token_condition(token: str) -> ColumnElement[bool]:
+    # The stemmer writes a final "y" as "i", which would not be a prefix of "academy".
+    stem = stem_token(token).removesuffix("i") if token.endswith("ies") else stem_token(token)
     name_conditions = [
         (" " + Organization.name_key).contains(f" {prefix}", autoescape=True)
-        for prefix in sorted({token, stem_token(token)})
+        for prefix in sorted({token, stem})
     ]
     city_slugs = [slug for slug, tokens in _TOKENS_BY_CITY.items() if token in tokens]
     return or_(*name_conditions, Organization.city.in_(city_slugs))

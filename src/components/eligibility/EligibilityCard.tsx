@@ -50,15 +50,8 @@ export function EligibilityCard({
     const { field, status } = result;
     if (!isCompared) return <CriterionRow key={field} text={text} />;
     if (status !== 'unknown') return <CriterionRow key={field} text={text} status={status} />;
-    if (result.reason !== 'missing') {
-      return (
-        <CriterionRow
-          key={field}
-          text={text}
-          status={status}
-          note={t(`reasons.${result.reason}`)}
-        />
-      );
+    if (result.reason === 'unranked') {
+      return <CriterionRow key={field} text={text} status={status} note={t('unranked')} />;
     }
     return (
       <CriterionRow

@@ -20,7 +20,7 @@ interface OrganizationResult {
 export function useOrganization(id: string): OrganizationResult {
   const queryClient = useQueryClient();
   const { organizations, isLoading } = useKnownOrganizations();
-  const query = useQuery({
+  const query = useQuery<PublicOrganization>({
     queryKey: organizationQueryKeys.detail(id),
     queryFn: async ({ signal }) => (await getOrganization({ path: { id }, signal })).data,
     placeholderData: () =>

@@ -30,11 +30,7 @@ function evaluateEntry(
     return isAbove ? { status: 'unknown', reason: 'missing' } : { status: 'notMet' };
   }
   if (difference === null) return { status: 'unknown', reason: 'unranked' };
-  if (difference < 0) return { status: 'notMet' };
-  // The profile has no month, so `currentYear` may be the expected end of a running course.
-  if (difference === 0 && endYear === currentYear)
-    return { status: 'unknown', reason: 'endsThisYear' };
-  return { status: 'met' };
+  return { status: difference < 0 ? 'notMet' : 'met' };
 }
 
 /** Returns the best outcome of any entry. */
