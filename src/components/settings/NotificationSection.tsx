@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PushPermissionBanner } from '@/components/notifications/PushPermissionBanner';
 import { ReminderSettingsRow } from '@/components/saved/ReminderSettingsRow';
 import { Card, Divider, ListRow } from '@/components/ui';
 
@@ -12,6 +13,7 @@ export function NotificationSection(): ReactElement {
 
   return (
     <SettingsSection title={t('notifications.title')}>
+      <PushPermissionBanner />
       <Card padding="rows">
         <ListRow
           icon="notifications"

@@ -4,23 +4,31 @@ import { router } from 'expo-router';
 
 import { usePreferencesStore } from '@/stores/preferences';
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
+import { createNotificationRoutes } from '@dev/fakeServer/notificationRoutes';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
 import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
 import { createSavedItemRoutes } from '@dev/fakeServer/savedItemRoutes';
 import { buildOpportunity } from '@tests/factories/opportunity';
 import { enterPin } from '@tests/support/enterPin';
 import { goOffline, goOnline } from '@tests/support/network';
+import { createTestServices } from '@tests/support/prepareLaunch';
 import { renderApp } from '@tests/support/renderApp';
 
-function renderSettings({ url = '/settings', signedInAs = 'user-1', hasPin = true } = {}) {
+function renderSettings({
+  url = '/settings',
+  signedInAs = 'user-1',
+  hasPin = true,
+  services,
+} = {}) {
   const opportunities = [buildOpportunity({ title: 'Field Officer' })];
   const routes = [
     ...createOpportunityRoutes(opportunities),
     ...createSavedItemRoutes({ opportunities }),
     ...createProfileRoutes(),
+    ...createNotificationRoutes(),
     ...createAuthRoutes({ hasPin }),
   ];
-  return renderApp({ url, signedInAs, routes });
+  return renderApp({ url, signedInAs, routes, services });
 }
 
 /** Presses the last match, which is the sheet's when a sheet repeats the screen's label. */
@@ -59,6 +67,16 @@ test('the language can be changed', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'اردو' }));
 
   expect(await screen.findByText(/ظاہری شکل/)).toBeOnTheScreen();
+});
+
+test('a denied notification permission shows the banner that opens system settings', async () => {
+  const services = createTestServices();
+  services.localNotifications.permission = 'denied';
+  await renderSettings({ services });
+
+  await pressButton('Open settings');
+
+  expect(services.linkOpener.systemSettingsOpenCount).toBe(1);
 });
 
 test('sign-out revokes the session, erases the account and opens the feed', async () => {
