@@ -3,8 +3,8 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import BigInteger, func, literal, select, tuple_
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy import BigInteger, Text, func, literal, select, tuple_
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.opportunities.models import Opportunity, PublishedOpportunity
@@ -18,9 +18,9 @@ MAX_NOTE_COUNT = 5
 
 _SORT_KEY_ADAPTER: TypeAdapter[tuple[CursorInteger, UUID]] = TypeAdapter(tuple[CursorInteger, UUID])
 
-_NOTES = array_agg(aggregate_order_by(Report.note, Report.created_at.desc())).filter(
-    Report.note.is_not(None)
-)
+_NOTES = func.array_agg(
+    aggregate_order_by(Report.note, Report.created_at.desc()), type_=ARRAY(Text)
+).filter(Report.note.is_not(None))
 _SELECT_GROUPS = (
     select(
         PublishedOpportunity.id,

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.errors import NotFoundError
@@ -20,7 +20,6 @@ from dareecha.schemas import Page
 _SortKey = tuple[bool, CursorText, UUID]
 _SORT_KEY_ADAPTER: TypeAdapter[_SortKey] = TypeAdapter(_SortKey)
 _IS_DECIDED = (Organization.status != OrganizationStatus.PENDING).label("is_decided")
-_SORT_NAME = func.lower(Organization.name).label("sort_name")
 
 
 def _build_summary(organization: Organization, base_url: str) -> ModeratedOrganizationSummary:
@@ -40,21 +39,23 @@ async def list_organizations(
     session: AsyncSession, *, query: ModeratedOrganizationQuery, base_url: str
 ) -> Page[ModeratedOrganizationSummary]:
     statement = (
-        select(Organization, _IS_DECIDED, _SORT_NAME)
+        select(Organization, _IS_DECIDED)
         .where(
             Organization.status != OrganizationStatus.DECLINED,
             Organization.name.icontains(" ".join(query.q.split()), autoescape=True),
         )
-        .order_by(_IS_DECIDED, _SORT_NAME, Organization.id)
+        .order_by(_IS_DECIDED, Organization.name_key, Organization.id)
         .limit(query.limit + 1)
     )
     if query.cursor:
         sort_key = decode_cursor(query.cursor, _SORT_KEY_ADAPTER)
-        statement = statement.where(tuple_(_IS_DECIDED, _SORT_NAME, Organization.id) > sort_key)
+        statement = statement.where(
+            tuple_(_IS_DECIDED, Organization.name_key, Organization.id) > sort_key
+        )
     rows, next_cursor = split_page(
         (await session.execute(statement)).all(),
         limit=query.limit,
-        get_sort_key=lambda row: (row.is_decided, row.sort_name, row.Organization.id),
+        get_sort_key=lambda row: (row.is_decided, row.Organization.name_key, row.Organization.id),
     )
     return Page[ModeratedOrganizationSummary](
         items=[_build_summary(row.Organization, base_url) for row in rows], next_cursor=next_cursor

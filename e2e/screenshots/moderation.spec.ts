@@ -1,0 +1,127 @@
+import type { Locator } from '@playwright/test';
+
+import type { AppDriver } from '../support/AppDriver';
+import { scene } from '../support/scene';
+
+interface QueuePage {
+  items: { id: string; version: number; flags: unknown[]; changes: unknown[] }[];
+}
+
+async function listQueue(app: AppDriver): Promise<QueuePage['items']> {
+  return (await app.callApi<QueuePage>('moderator', 'GET', '/moderation/opportunities')).items;
+}
+
+scene('moderation tabs', async ({ page, app, t, capture }) => {
+  const getButton = (key: string): Locator =>
+    page.getByRole('button', { name: t(key), exact: true }).first();
+  await app.signIn('moderator');
+  await app.open('/moderation');
+  await page.getByText(t('moderation:queue.edited')).first().waitFor();
+  await capture('moderation-queue');
+  await page.getByRole('tab', { name: t('moderation:tabs.reports') }).click();
+  await getButton('reports:dismiss.action').waitFor();
+  await capture('moderation-reports');
+  await getButton('moderation:archive.action').click();
+  await page.getByRole('radio', { name: t('moderation:archive.fake.label') }).click();
+  await capture('moderation-archive');
+  await getButton('actions.cancel').click();
+  await page.getByRole('tab', { name: t('moderation:tabs.organizations') }).click();
+  await page.getByText('Astola Youth Forum').waitFor();
+  await capture('moderation-organizations');
+  await page.getByText('Astola Youth Forum').click();
+  await getButton('moderation:organizations.decline.action').waitFor();
+  await capture('moderation-organization-request');
+  await getButton('actions.back').click();
+  await page.getByRole('searchbox').last().fill('Shalkot');
+  await page.getByRole('button', { name: 'Shalkot Digital Lab' }).click();
+  await getButton('moderation:organizations.members.add').waitFor();
+  await capture('moderation-organization');
+  await getButton('moderation:organizations.correct.title').click();
+  await getButton('actions.save').waitFor();
+  await capture('moderation-organization-correction');
+});
+
+scene('moderation review', async ({ page, app, t, capture }) => {
+  const getButton = (key: string): Locator =>
+    page.getByRole('button', { name: t(key), exact: true });
+  const queue = await listQueue(app);
+  const [flagged] = [...queue].sort((first, second) => second.flags.length - first.flags.length);
+  await app.signIn('moderator');
+  await app.open(`/moderation/opportunities/${queue[0]?.id}`);
+  await getButton('moderation:review.approve').click({ trial: true });
+  await capture('moderation-review-edit');
+  await app.open(`/moderation/opportunities/${flagged?.id}`);
+  await getButton('moderation:review.approve').click({ trial: true });
+  await capture('moderation-review-flags');
+  await page.getByText(t('moderation:review.submitter')).scrollIntoViewIfNeeded();
+  await app.failRoute(/\/approve$/, 409, 'already_decided');
+  await app.stubRoute(`/moderation/opportunities/${flagged?.id}`, {
+    ...flagged,
+    status: 'live',
+    version: 9,
+  });
+  await capture('moderation-review-submitter');
+  await getButton('moderation:review.reject').click();
+  await getButton('moderation:reject.confirm').click();
+  await page.getByText(t('moderation:reason.required')).waitFor();
+  await capture('moderation-reject');
+  await getButton('actions.cancel').click();
+  await getButton('moderation:review.approve').click();
+  await getButton('moderation:review.next').waitFor();
+  await capture('moderation-review-conflict');
+});
+
+scene('moderation records', async ({ page, app, t, capture }) => {
+  const user = await app.callApi<{ id: string }>(await app.signInAsNewUser(), 'GET', '/me');
+  await app.callApi('moderator', 'PUT', `/moderation/users/${user.id}/suspension`, {
+    suspended: true,
+    reason: 'Posted three jobs that asked for a registration fee.',
+  });
+  await app.signIn('moderator');
+  await app.open('/moderation');
+  await page.getByRole('button', { name: t('moderation:menu.title') }).click();
+  await page.getByRole('button', { name: t('moderation:history.title') }).waitFor();
+  await capture('moderation-menu');
+  await page.getByRole('button', { name: t('moderation:history.title') }).click();
+  await page.getByText(t('moderation:history.types.suspend_user')).first().waitFor();
+  await capture('moderation-history');
+  await app.open('/moderation/suspensions');
+  await page.getByText(t('moderation:suspensions.reinstate.action')).first().waitFor();
+  await capture('moderation-suspensions');
+});
+
+scene('moderation states', async ({ page, app, t, capture }) => {
+  await app.signIn('moderator');
+  await app.stubRoute('/moderation/opportunities', { items: [], nextCursor: null });
+  await app.stallRoute('/moderation/reports');
+  await app.failRoute('/moderation/organizations');
+  await app.open('/moderation');
+  await page.getByText(t('moderation:queue.emptyTitle')).waitFor();
+  await capture('moderation-empty');
+  await page.getByRole('tab', { name: t('moderation:tabs.reports') }).click();
+  await capture('moderation-loading');
+  await page.getByRole('tab', { name: t('moderation:tabs.organizations') }).click();
+  await page.getByText(t('error.title')).waitFor();
+  await capture('moderation-error');
+  await app.goOffline();
+  await page.getByText(t('error.title')).waitFor({ state: 'hidden' });
+  await capture('moderation-offline');
+});
+
+scene('moderation without the role', async ({ page, app, t, capture }) => {
+  await app.open('/moderation');
+  await page.getByText(t('moderation:gate.signedOut')).waitFor();
+  await capture('moderation-signed-out');
+  await app.signIn('student');
+  await app.open('/moderation');
+  await page.getByText(t('moderation:gate.message')).waitFor();
+  await capture('moderation-not-a-moderator');
+});
+
+scene('report sheet', async ({ page, app, t, capture }) => {
+  await app.signIn('student');
+  await app.open(`/o/${await app.findOpportunityId('Spoken English Circle')}`);
+  await page.getByRole('button', { name: t('reports:action') }).click();
+  await page.getByRole('radio', { name: t('reports:reasons.fake') }).click();
+  await capture('report-sheet');
+});

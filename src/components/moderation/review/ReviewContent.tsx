@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OpportunityReview } from '@/api/generated';
+import { EligibilityCard } from '@/components/eligibility/EligibilityCard';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { OpportunityDetailBody } from '@/components/opportunities/OpportunityDetailBody';
+import { Button, ScrollScreen, SectionCard } from '@/components/ui';
+import type { QueueNavigation } from '@/hooks/moderation/useQueueNavigation';
+
+import { ChangeNotice } from './ChangeNotice';
+import { DecisionBar } from './DecisionBar';
+import { FlagNotice } from './FlagNotice';
+import { ReviewHeader } from './ReviewHeader';
+import { ReviewStatusNotice } from './ReviewStatusNotice';
+import { SubmitterCard } from './SubmitterCard';
+
+interface ReviewContentProps {
+  review: OpportunityReview;
+  navigation: QueueNavigation;
+}
+
+export function ReviewContent({ review, navigation }: ReviewContentProps): ReactElement {
+  const { t } = useTranslation('moderation');
+  const [firstReview] = useState(review);
+  const isPending = review.status === 'pending';
+  const nextButton = firstReview.status === 'pending' && (
+    <Button label={t('review.next')} onPress={navigation.openNext} />
+  );
+
+  return (
+    <ScrollScreen
+      // A new version starts from the top, with a new approval delay.
+      key={review.version}
+      header={<ReviewHeader review={review} navigation={navigation} />}
+      footer={
+        isPending ? <DecisionBar review={review} onDecided={navigation.openNext} /> : nextButton
+      }
+    >
+      <OfflineBanner />
+      <ReviewStatusNotice review={review} hasChanged={review.version !== firstReview.version} />
+      {review.flags.map((flag, index) => (
+        <FlagNotice key={index} flag={flag} />
+      ))}
+      {review.approvedAt !== null && (isPending || review.changes.length > 0) && (
+        <SectionCard
+          title={t('changes.title')}
+          description={review.changes.length === 0 ? t('changes.none') : undefined}
+        >
+          {review.changes.map((change) => (
+            <ChangeNotice key={change.field} change={change} />
+          ))}
+        </SectionCard>
+      )}
+      <OpportunityDetailBody opportunity={review}>
+        <SubmitterCard review={review} />
+        <EligibilityCard opportunity={review} isPreview />
+      </OpportunityDetailBody>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,125 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
+import { defineRoute } from '@dev/fakeServer/defineRoute';
+import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
+import { createModerationRoutes } from '@dev/fakeServer/moderationRoutes';
+import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
+import { buildReview } from '@tests/factories/moderation';
+import { pressEnabledButton, typeReason } from '@tests/support/moderation';
+import { goOffline } from '@tests/support/network';
+import { renderApp } from '@tests/support/renderApp';
+
+async function openFirstReview(reviews) {
+  const app = await renderApp({
+    url: '/moderation',
+    signedInAs: 'user-1',
+    routes: [
+      ...createAuthRoutes({ role: 'moderator' }),
+      ...createOpportunityRoutes([]),
+      ...createModerationRoutes({ reviews }),
+    ],
+  });
+  await pressEnabledButton(/^Field Officer/);
+  await screen.findByRole('button', { name: 'Reject' });
+  return app;
+}
+
+function failApproval(server, review, code, changes) {
+  server.addRoutes([
+    defineRoute('POST', '/moderation/opportunities/{id}/approve', () => {
+      Object.assign(review, { version: 2, ...changes });
+      throw new FakeHttpError(409, code);
+    }),
+  ]);
+}
+
+const listPosts = (server) => server.requests.filter(({ method }) => method === 'POST');
+
+test('a review shows the link host, flags and changes', async () => {
+  await openFirstReview([
+    buildReview({
+      approvedAt: new Date().toISOString(),
+      flags: [{ code: 'personal_payment', matchedText: 'send Rs 500', duplicate: null }],
+      changes: [{ field: 'city', previous: 'turbat', current: 'quetta' }],
+    }),
+  ]);
+
+  expect(screen.getByText(/Link opens .?example\.org/)).toBeVisible();
+  expect(screen.getByText('“send Rs 500”')).toBeVisible();
+  expect(screen.getByLabelText('Before: Turbat')).toBeVisible();
+});
+
+test('approval opens the next item without downloading the queue again', async () => {
+  const { server } = await openFirstReview([
+    buildReview(),
+    buildReview({ id: 'second', title: 'Second post' }),
+  ]);
+
+  await pressEnabledButton('Approve');
+
+  expect(await screen.findByRole('heading', { name: 'Second post' })).toBeVisible();
+  expect(
+    server.requests.filter(
+      ({ method, pathname }) =>
+        method === 'GET' && pathname.startsWith('/moderation/opportunities'),
+    ),
+  ).toHaveLength(1);
+});
+
+test('the last decision returns to the empty queue', async () => {
+  await openFirstReview([buildReview()]);
+
+  await pressEnabledButton('Approve');
+
+  expect(await screen.findByText('The queue is clear')).toBeVisible();
+});
+
+test('a common reason is sent as its full text, with the version seen', async () => {
+  const { server } = await openFirstReview([buildReview({ version: 3 })]);
+
+  await pressEnabledButton('Reject');
+  await pressEnabledButton('Duplicate');
+  await pressEnabledButton('Reject post');
+
+  await waitFor(() =>
+    expect(listPosts(server)[0]?.body).toEqual({
+      version: 3,
+      reason: 'This opportunity is already on Dareecha.',
+    }),
+  );
+});
+
+test('a stale version shows the edited post with a warning', async () => {
+  const review = buildReview();
+  const { server } = await openFirstReview([review]);
+  failApproval(server, review, 'stale_version', { title: 'Edited title' });
+
+  await pressEnabledButton('Approve');
+
+  expect(await screen.findByText('This post has just changed')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Edited title' })).toBeVisible();
+});
+
+test("another moderator's decision replaces the decision buttons", async () => {
+  const review = buildReview();
+  const { server } = await openFirstReview([review]);
+  failApproval(server, review, 'already_decided', { status: 'rejected', rejectReason: 'Scam' });
+
+  await pressEnabledButton('Approve');
+
+  expect(await screen.findByText('This post has been rejected')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Next post' })).toBeVisible();
+});
+
+test('a rejection while offline is blocked and keeps the reason', async () => {
+  await openFirstReview([buildReview()]);
+  await pressEnabledButton('Reject');
+  await typeReason('Wrong city');
+  await goOffline();
+
+  await pressEnabledButton('Reject post');
+
+  expect(await screen.findByText(/You're offline/)).toBeVisible();
+  expect(screen.getByDisplayValue('Wrong city')).toBeVisible();
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OpportunityReview } from '@/api/generated';
+import { Notice } from '@/components/ui';
+import { useToday } from '@/hooks/dates/useToday';
+import { isOpen } from '@/utils/dates';
+
+interface ReviewStatusNoticeProps {
+  review: OpportunityReview;
+  hasChanged: boolean;
+}
+
+/** Explains why the post cannot be decided on as it was first shown. */
+export function ReviewStatusNotice({
+  review,
+  hasChanged,
+}: ReviewStatusNoticeProps): ReactElement | null {
+  const { t } = useTranslation('moderation');
+  const today = useToday();
+  const { status, archiveReason, rejectReason } = review;
+
+  if (status !== 'pending') {
+    return (
+      <Notice
+        role="alert"
+        title={archiveReason ? t(`archive.${archiveReason}.done`) : t(`review.outcomes.${status}`)}
+        message={rejectReason ?? undefined}
+      />
+    );
+  }
+  if (hasChanged) {
+    return (
+      <Notice
+        role="alert"
+        tone="warning"
+        icon="update"
+        title={t('review.editedTitle')}
+        message={t('review.editedMessage')}
+      />
+    );
+  }
+  return isOpen(review.deadline, today) ? null : (
+    <Notice tone="warning" message={t('review.expired')} />
+  );
+}

@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays, getToday } from '@/utils/dates';
+
+import { callApi } from './backend';
+
+export function submitPendingOpportunity(user) {
+  const token = randomUUID();
+  return callApi(user, 'POST', '/opportunities', {
+    category: 'job',
+    title: `Surveyor ${token}`,
+    description: 'Visit villages and record the results of each survey.',
+    city: 'quetta',
+    mode: 'onsite',
+    deadline: addDays(getToday(), 1),
+    applyUrl: `https://example.org/${token}`,
+    acceptsPostingRules: true,
+  });
+}
