@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import path from 'node:path';
 
+import { rootDirectory } from '../../dev/stack/paths';
 import type { Account, PageSubmissionSummary } from '../../src/api/generated';
 import { scene } from '../support/scene';
 
@@ -66,12 +68,11 @@ scene('submit image and preview', async ({ page, app, t, capture }) => {
   await pressButton(page, t('submit:keepEditing'));
 
   const pickImage = async (): Promise<void> => {
-    const buffer = await page.screenshot();
     const fileChooser = page.waitForEvent('filechooser');
     await page
       .getByRole('button', { name: new RegExp(`${t('images:add')}|${t('images:change')}`) })
       .click();
-    await (await fileChooser).setFiles({ name: 'poster.png', mimeType: 'image/png', buffer });
+    await (await fileChooser).setFiles(path.join(rootDirectory, 'assets/icon.png'));
     await pressButton(page, t('images:crop.up'));
   };
   await pickImage();
@@ -105,8 +106,8 @@ scene('submit duplicate', async ({ page, app, t, capture }) => {
   await pressButton(page, t('submit:send'));
   await page.getByText(t('submit:warnings.duplicate.title')).waitFor();
   await capture('submit-duplicate');
-  await pressButton(page, t('submit:keepEditing'));
   await app.goOffline();
+  await app.open('/submit');
   await page.getByText(t('submit:offlineNotice')).waitFor();
   await capture('submit-offline');
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { defineRoute } from '@dev/fakeServer/defineRoute';
 import { failRequests } from '@tests/support/network';
@@ -29,6 +30,22 @@ test('the crop is 16:9 and follows the chosen framing', async () => {
   await screen.findByRole('button', { name: 'Change image' });
   expect(services.imagePicker.crops).toEqual([
     { originX: 400, originY: 280, width: 3200, height: 1800 },
+  ]);
+});
+
+test('dragging the image down moves the crop to its top edge', async () => {
+  const { services } = await renderSubmitForm();
+  await pressButton('Add an image');
+
+  fireGestureHandler(getByGestureTestId('crop-pan'), [
+    { translationY: 0 },
+    { translationY: 500 },
+    { translationY: 1000 },
+  ]);
+  await pressButton('Use this image');
+
+  expect(services.imagePicker.crops).toEqual([
+    { originX: 0, originY: 0, width: 4000, height: 2250 },
   ]);
 });
 

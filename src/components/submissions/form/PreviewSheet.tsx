@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EligibilityCard } from '@/components/eligibility/EligibilityCard';
 import { OpportunityDetailBody } from '@/components/opportunities/OpportunityDetailBody';
 import { Button, Sheet } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import type { ValidFormValues } from '@/hooks/submissions/formValues';
 import { usePostingOrganizations } from '@/hooks/submissions/usePostingOrganizations';
+import { createStyles } from '@/hooks/theme/createStyles';
 
 interface PreviewSheetProps {
   values: ValidFormValues;
@@ -14,6 +17,7 @@ interface PreviewSheetProps {
 
 export function PreviewSheet({ values, onClose }: PreviewSheetProps): ReactElement {
   const { t } = useTranslation('submit');
+  const styles = useStyles();
   const organization = usePostingOrganizations().find(({ id }) => id === values.organizationId);
   const applyUrl = values.applyUrl.trim();
 
@@ -25,17 +29,29 @@ export function PreviewSheet({ values, onClose }: PreviewSheetProps): ReactEleme
       onClose={onClose}
       footer={<Button variant="secondary" label={t('keepEditing')} onPress={onClose} />}
     >
-      <OpportunityDetailBody
-        opportunity={{
-          ...values,
-          organization: organization ?? null,
-          imageUrl: values.image?.url ?? null,
-          applyUrl: applyUrl ? `https://${applyUrl.replace(/^https:\/\//i, '')}` : null,
-          contact: values.contact.trim() || null,
-        }}
-      >
-        <EligibilityCard opportunity={values} isPreview />
-      </OpportunityDetailBody>
+      <View style={styles.page}>
+        <OpportunityDetailBody
+          opportunity={{
+            ...values,
+            organization: organization ?? null,
+            imageUrl: values.image?.url ?? null,
+            applyUrl: applyUrl ? `https://${applyUrl.replace(/^https:\/\//i, '')}` : null,
+            contact: values.contact.trim() || null,
+          }}
+        >
+          <EligibilityCard opportunity={values} isPreview />
+        </OpportunityDetailBody>
+      </View>
     </Sheet>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  // Extends over the sheet's padding, so that the cards stand on the detail screen's background.
+  page: {
+    margin: -spacing.lg,
+    marginTop: 0,
+    padding: spacing.lg,
+    backgroundColor: colors.background,
+  },
+}));
