@@ -16,6 +16,11 @@ const fakeServices = createFakeServices(
   parseApiUrl(localStorage.getItem(apiUrlKey) ?? process.env.EXPO_PUBLIC_API_URL),
 );
 
+// Browser tests set this key to show the state of a denied camera.
+if (localStorage.getItem('dareecha.dev.cameraPermission') === 'denied') {
+  fakeServices.cameraPermission.permission = 'denied';
+}
+
 /** The real services that work in a browser, and stand-ins for the others. */
 export const previewServices: Services = {
   ...fakeServices,

@@ -157,3 +157,16 @@ scene('scan and public id', async ({ page, app, t, capture }) => {
   await page.getByText(t('profile:public.restIsPrivate')).waitFor();
   await capture('public-id-private');
 });
+
+scene('scan without a camera or a connection', async ({ page, app, t, capture }) => {
+  await page.addInitScript(() => localStorage.setItem('dareecha.dev.cameraPermission', 'denied'));
+  await app.open('/scan');
+  await page.getByText(t('profile:scan.denied.title')).waitFor();
+  await page.getByRole('button', { name: t('profile:scan.open') }).click();
+  await capture('scan-denied');
+
+  await app.goOffline();
+  await app.open(`/p/${STUDENT_CODE}`);
+  await page.getByRole('button', { name: t('common:actions.retry') }).waitFor();
+  await capture('public-id-offline');
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import type { MyProfile } from '@/api/generated';
@@ -8,12 +8,11 @@ import { brandColors, radius, spacing } from '@/constants/theme';
 
 import { IdCardFrame } from './IdCardFrame';
 import { IdCode } from './IdCode';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { useIsWindowNarrow } from './useIsWindowNarrow';
 
 export function IdCard({ profile }: { profile: MyProfile }): ReactElement {
   const { t } = useTranslation('profile');
-  const isWindowNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isWindowNarrow = useIsWindowNarrow();
 
   return (
     <IdCardFrame profile={profile.preview}>

@@ -10,6 +10,8 @@ import { useLanguage } from '@/hooks/language/useLanguage';
 import { formatHandle } from '@/utils/handles';
 import { getCityName } from '@/utils/locations';
 
+import { useIsWindowNarrow } from './useIsWindowNarrow';
+
 const BAND_HEIGHT = 22;
 const MAX_LARGE_HEADING_LENGTH = 16;
 const AVATAR_COLORS = { foreground: brandColors.idCardStart, background: brandColors.white };
@@ -23,6 +25,7 @@ interface IdCardFrameProps {
 export function IdCardFrame({ profile, children }: IdCardFrameProps): ReactElement {
   const { t } = useTranslation('profile');
   const language = useLanguage();
+  const isWindowNarrow = useIsWindowNarrow();
   const gradientId = useId().replace(/\W/g, '');
   const { displayName, handle, city } = profile;
   const isHeadingLong = (displayName ?? handle).length > MAX_LARGE_HEADING_LENGTH;
@@ -63,7 +66,7 @@ export function IdCardFrame({ profile, children }: IdCardFrameProps): ReactEleme
               </Text>
             ) : null}
           </View>
-          <Logo size={34} />
+          {!isWindowNarrow && <Logo size={34} />}
         </View>
         {children}
       </View>

@@ -31,7 +31,11 @@ export function formatEducationSummary(entry: EducationEntry): string {
     endYear === null
       ? i18n.t('profile:education.since', { year: startYear })
       : isolateLeftToRight(`${startYear}–${endYear}`);
-  return [i18n.t(`profile:educationLevels.${level}`), field, years].filter(Boolean).join(' · ');
+  // First-strong isolates keep an English subject and Urdu years from being interleaved.
+  return [i18n.t(`profile:educationLevels.${level}`), field, years]
+    .filter(Boolean)
+    .map((part) => `\u2068${part}\u2069`)
+    .join(' · ');
 }
 
 function formatCount(field: 'education' | 'interests' | 'socials', count = 0): string | null {

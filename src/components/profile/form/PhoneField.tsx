@@ -49,6 +49,8 @@ export function PhoneField({ control }: SectionFieldsProps): ReactElement {
             preferredCountries: [DEFAULT_PHONE_COUNTRY],
             translation: language === 'ur' ? 'urd' : 'common',
             withCloseButton: false,
+            // The list's flags overlap the names in a right-to-left layout.
+            withFlag: false,
             renderCountryFilter: (props: CountryPickerHeaderProps) => (
               <CountryPickerHeader {...props} />
             ),
