@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import type { OpportunityDetail } from '@/api/generated';
 import { EligibilityCard } from '@/components/eligibility/EligibilityCard';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { ArchiveButton } from '@/components/moderation/ArchiveButton';
+import { ReportButton } from '@/components/reports/ReportButton';
 import { AppliedToggle } from '@/components/saved/AppliedToggle';
 import { SaveButton } from '@/components/saved/SaveButton';
 import { Notice, ScrollScreen, StackHeader } from '@/components/ui';
@@ -30,6 +32,8 @@ export function OpportunityDetailScreen({
           actions={
             <>
               <ShareButton opportunity={opportunity} />
+              <ReportButton opportunityId={opportunity.id} />
+              <ArchiveButton opportunity={opportunity} />
             </>
           }
         />
