@@ -35,8 +35,10 @@ scene('organization list', async ({ page, app, t, capture }) => {
   await capture('organizations-error');
 
   await app.goOffline();
+  await searchBox.fill('trust');
+  await page.getByText(t('offline:bannerWithoutTime')).first().waitFor();
   await searchBox.fill('');
-  await page.getByText('Chiltan Education Trust').waitFor();
+  await page.getByText('Kachhi Sunfield Energy').waitFor();
   await capture('organizations-offline');
 
   await page.getByText('Chiltan Education Trust').click();
@@ -53,7 +55,7 @@ scene('no organizations', async ({ page, app, t, capture }) => {
 
 scene('organization with a long name and no opportunities', async ({ page, app, t, capture }) => {
   await app.stubRoute('/opportunities', emptyPage);
-  await app.open(`/organizations/${await findOrganizationId(app, 'Sulaiman')}`);
+  await app.open(`/organizations/${await findOrganizationId(app, 'Agriculture')}`);
   await page.getByText(t('organizations:detail.empty.title')).waitFor();
   await capture('organization-empty');
 });
@@ -66,7 +68,7 @@ scene('missing organization', async ({ page, app, t, capture }) => {
 
 scene('organization member', async ({ page, app, t, capture }) => {
   await app.signIn('member');
-  await app.open(`/organizations/${await findOrganizationId(app, 'Shalkot')}`);
+  await app.open(`/organizations/${await findOrganizationId(app, 'Digital')}`);
   await page.getByText(t('organizations:member.title')).waitFor();
   await capture('organization-member');
 

@@ -58,6 +58,7 @@ export function OrganizationDirectory(): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <OrganizationCard organization={item} />}
         paging={list}
+        contentContainerStyle={styles.list}
         ListHeaderComponent={
           list.status === 'ready' ? (
             <OfflineBanner updatedAt={list.updatedAt || undefined} style={styles.banner} />
@@ -71,5 +72,6 @@ export function OrganizationDirectory(): ReactElement {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  list: { paddingTop: spacing.sm },
   banner: { marginBottom: spacing.md },
 });
