@@ -8,8 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.flags.schemas import DuplicateReference, Flag, FlagCode
 from dareecha.flags.title_similarity import is_near_identical_title
-from dareecha.opportunities.enums import OpportunityStatus
+from dareecha.opportunities.enums import ArchiveReason, OpportunityStatus
 from dareecha.opportunities.models import Opportunity
+from dareecha.opportunities.redaction import redact_contacts
 
 MAX_DUPLICATE_COUNT = 3
 
@@ -19,6 +20,7 @@ _SELECT_CANDIDATES = select(
     Opportunity.id,
     Opportunity.title,
     Opportunity.status,
+    Opportunity.archive_reason,
     Opportunity.created_at,
     Opportunity.link_key,
     Opportunity.city,
@@ -62,12 +64,19 @@ def list_duplicate_flags(
         Flag(
             code=FlagCode.DUPLICATE_OPPORTUNITY,
             matched_text=matched_text,
-            duplicate=DuplicateReference.model_validate(candidate),
+            duplicate=_build_reference(candidate),
         )
         for candidate in candidates
         if (matched_text := _find_shared_text(opportunity, candidate))
     ]
     return flags[:MAX_DUPLICATE_COUNT]
+
+
+def _build_reference(candidate: CandidateRow) -> DuplicateReference:
+    reference = DuplicateReference.model_validate(candidate)
+    if reference.archive_reason == ArchiveReason.FAKE:
+        reference.title = redact_contacts(reference.title)
+    return reference
 
 
 def _find_shared_text(opportunity: Opportunity, candidate: CandidateRow) -> str | None:

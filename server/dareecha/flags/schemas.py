@@ -6,7 +6,7 @@ from pydantic import Field
 
 from dareecha.fields import CalendarDate, HttpsUrl
 from dareecha.locations.schemas import OpportunityCitySlug
-from dareecha.opportunities.enums import OpportunityStatus
+from dareecha.opportunities.enums import ArchiveReason, OpportunityStatus
 from dareecha.schemas import ApiModel, RequestModel
 
 
@@ -23,6 +23,7 @@ class DuplicateReference(ApiModel):
     id: UUID
     title: str
     status: OpportunityStatus
+    archive_reason: ArchiveReason | None
     created_at: datetime
 
 

@@ -54,6 +54,15 @@ async def test_an_item_carries_its_flags(session, moderator_client):
     assert [flag["code"] for flag in item["flags"]] == ["shortened_link"]
 
 
+async def test_a_duplicate_of_a_fake_names_it_without_its_contact(session, moderator_client):
+    fake = await create_live_opportunity(session, title="Clerk, call 03001234567", link_key="key")
+    await commit_action(session, fake, Action.ARCHIVE_FAKE)
+    await create_pending_opportunity(session, link_key="key")
+    [item] = await list_items(moderator_client, QUEUE_PATH)
+    duplicate = item["flags"][0]["duplicate"]
+    assert (duplicate["title"], duplicate["archiveReason"]) == ("Clerk, call …", "fake")
+
+
 async def test_an_item_carries_the_submitter_record(session, moderator_client):
     user = await create_user(session)
     await create_profile(session, user=user, handle="poster")

@@ -5,6 +5,7 @@ import { defineRoute } from '@dev/fakeServer/defineRoute';
 import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { createModerationRoutes } from '@dev/fakeServer/moderationRoutes';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
+import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
 import { buildModeratedOrganization, buildReportGroup } from '@tests/factories/moderation';
 import { pressEnabledButton } from '@tests/support/moderation';
 import { renderApp } from '@tests/support/renderApp';
@@ -16,6 +17,7 @@ function openModeration(rows = {}, role = 'moderator') {
     routes: [
       ...createAuthRoutes({ role }),
       ...createOpportunityRoutes([]),
+      ...createProfileRoutes(),
       ...createModerationRoutes(rows),
     ],
   });

@@ -1,8 +1,9 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { OpportunityReview } from '@/api/generated';
+import type { OpportunityReview, SubmitterRecord } from '@/api/generated';
 import { formatAccountName } from '@/components/moderation/formatAccountName';
 import { layoutStyles } from '@/components/moderation/layoutStyles';
 import { openReview } from '@/components/moderation/openReview';
@@ -17,22 +18,27 @@ import { formatRelativeTime } from '@/utils/dateFormat';
 
 const MAX_CHANGE_COUNT = 2;
 
+function formatSubmitterLine(
+  submitter: SubmitterRecord | null,
+  t: TFunction<'moderation'>,
+): string {
+  const parts = [formatAccountName(submitter, t)];
+  if (submitter) {
+    const { approvedCount, rejectedCount, fakeCount, isSuspended } = submitter;
+    parts.push(t('account.record', { approvedCount, rejectedCount }));
+    if (fakeCount > 0) parts.push(t('account.fake', { count: fakeCount }));
+    if (isSuspended) parts.push(t('account.suspended'));
+  }
+  return parts.join(' · ');
+}
+
 /** Opens the review. It has no decision buttons, because a decision needs the full text in view. */
 export function QueueCard({ review }: { review: OpportunityReview }): ReactElement {
   const { t } = useTranslation(['moderation', 'opportunity']);
   const language = useLanguage();
   const { submitter, flags, changes } = review;
   const isEdit = review.approvedAt !== null;
-  const submitterLine = [
-    formatAccountName(submitter, t),
-    submitter &&
-      t('account.record', {
-        approvedCount: submitter.approvedCount,
-        rejectedCount: submitter.rejectedCount,
-      }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const submitterLine = formatSubmitterLine(submitter, t);
   const age = formatRelativeTime(review.updatedAt, language);
   const labelParts = [
     review.title,

@@ -30,9 +30,11 @@ interface FlagNoticeProps {
 export function FlagNotice({ flag, isCompact = false }: FlagNoticeProps): ReactElement {
   const { t } = useTranslation('moderation');
   const language = useLanguage();
-  const { icon, tone } = FLAG_STYLES[flag.code];
-  const { foreground } = useTheme().tones[tone];
   const { duplicate, matchedText } = flag;
+  const isCopyOfFake = duplicate?.archiveReason === 'fake';
+  const { icon } = FLAG_STYLES[flag.code];
+  const tone = isCopyOfFake ? 'danger' : FLAG_STYLES[flag.code].tone;
+  const { foreground } = useTheme().tones[tone];
   const textProps = {
     variant: 'secondary',
     tint: foreground,
@@ -43,7 +45,7 @@ export function FlagNotice({ flag, isCompact = false }: FlagNoticeProps): ReactE
     <Notice
       icon={icon}
       tone={tone}
-      title={t(`flags.${flag.code}`)}
+      title={isCopyOfFake ? t('flags.copyOfFake') : t(`flags.${flag.code}`)}
       action={
         duplicate && !isCompact
           ? { label: t('flags.openDuplicate'), onPress: () => openReview(duplicate.id) }

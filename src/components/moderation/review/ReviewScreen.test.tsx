@@ -5,21 +5,27 @@ import { defineRoute } from '@dev/fakeServer/defineRoute';
 import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { createModerationRoutes } from '@dev/fakeServer/moderationRoutes';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
+import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
 import { buildReview } from '@tests/factories/moderation';
 import { pressEnabledButton, typeReason } from '@tests/support/moderation';
 import { goOffline } from '@tests/support/network';
 import { renderApp } from '@tests/support/renderApp';
 
-async function openFirstReview(reviews) {
-  const app = await renderApp({
-    url: '/moderation',
+function renderModeration(reviews, url) {
+  return renderApp({
+    url,
     signedInAs: 'user-1',
     routes: [
       ...createAuthRoutes({ role: 'moderator' }),
       ...createOpportunityRoutes([]),
+      ...createProfileRoutes(),
       ...createModerationRoutes({ reviews }),
     ],
   });
+}
+
+async function openFirstReview(reviews) {
+  const app = await renderModeration(reviews, '/moderation');
   await pressEnabledButton(/^Field Officer/);
   await screen.findByRole('button', { name: 'Reject' });
   return app;
@@ -65,6 +71,18 @@ test('approval opens the next item without downloading the queue again', async (
         method === 'GET' && pathname.startsWith('/moderation/opportunities'),
     ),
   ).toHaveLength(1);
+});
+
+test('the item after the last of a page comes from the next page', async () => {
+  const reviews = Array.from({ length: 21 }, (_, index) =>
+    buildReview({ id: `id-${index}`, title: `Field Officer ${index}` }),
+  );
+  const { server } = await renderModeration(reviews, '/moderation/opportunities/id-19');
+  await waitFor(() => expect(server.requests.some(({ query }) => query.cursor)).toBe(true));
+
+  await pressEnabledButton('Approve');
+
+  expect(await screen.findByRole('heading', { name: 'Field Officer 20' })).toBeVisible();
 });
 
 test('the last decision returns to the empty queue', async () => {
