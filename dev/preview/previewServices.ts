@@ -16,9 +16,12 @@ const fakeServices = createFakeServices(
   parseApiUrl(localStorage.getItem(apiUrlKey) ?? process.env.EXPO_PUBLIC_API_URL),
 );
 
-// Browser tests set this key to show the state of a denied camera.
+// Browser tests set these keys to show the states of denied permissions.
 if (localStorage.getItem('dareecha.dev.cameraPermission') === 'denied') {
   fakeServices.cameraPermission.permission = 'denied';
+}
+if (localStorage.getItem('dareecha.dev.notificationPermission') === 'denied') {
+  fakeServices.localNotifications.permission = 'denied';
 }
 
 /** The real services that work in a browser, and stand-ins for the others. */

@@ -167,6 +167,6 @@ scene('scan without a camera or a connection', async ({ page, app, t, capture })
 
   await app.goOffline();
   await app.open(`/p/${STUDENT_CODE}`);
-  await page.getByRole('button', { name: t('common:actions.retry') }).waitFor();
+  await page.getByRole('button', { name: t('offline:noData.retry') }).waitFor();
   await capture('public-id-offline');
 });
