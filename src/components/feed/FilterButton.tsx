@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, ButtonRow, IconButton, Sheet } from '@/components/ui';
 import { DEFAULT_FILTERS, type FeedFilters } from '@/stores/filters';
@@ -7,6 +8,8 @@ import { DEFAULT_FILTERS, type FeedFilters } from '@/stores/filters';
 import { FilterForm } from './FilterForm';
 
 const SHEET_FIELDS = ['category', 'mode', 'sort'] as const;
+/** In a shorter window the form scrolls, so its buttons move to a fixed footer. */
+const MIN_FITTING_HEIGHT = 700;
 
 interface FilterButtonProps {
   filters: FeedFilters;
@@ -16,6 +19,7 @@ interface FilterButtonProps {
 /** The sheet edits a draft, so that several choices cost one request. */
 export function FilterButton({ filters, onChange }: FilterButtonProps): ReactElement {
   const { t } = useTranslation('feed');
+  const { height, fontScale } = useWindowDimensions();
   const [draft, setDraft] = useState<FeedFilters | null>(null);
   const count = SHEET_FIELDS.filter((field) => filters[field] !== DEFAULT_FILTERS[field]).length;
 
@@ -37,6 +41,7 @@ export function FilterButton({ filters, onChange }: FilterButtonProps): ReactEle
       {draft && (
         <Sheet
           isOpen
+          layout={height / fontScale < MIN_FITTING_HEIGHT ? 'full' : 'content'}
           onClose={() => setDraft(null)}
           title={t('filters.title')}
           footer={
