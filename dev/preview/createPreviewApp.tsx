@@ -13,7 +13,7 @@ export function createPreviewApp(): ComponentType {
 
   // react-native-web's I18nManager always reports left-to-right; its layout follows a `dir` prop.
   const isRTL = previewDirection === 'rtl';
-  Object.assign(I18nManager, { getConstants: () => ({ isRTL }) });
+  Object.assign(I18nManager, { isRTL, getConstants: () => ({ isRTL }) });
   document.documentElement.dir = previewDirection;
   const rootProps = { dir: previewDirection, style: { flex: 1 } };
 

@@ -45,7 +45,8 @@ function getTextAlign(
   const startsAtRight = (align === 'content' ? textDirection : layoutDirection) === 'rtl';
   const isRightAligned = align === 'end' ? !startsAtRight : startsAtRight;
   // React Native swaps 'left' and 'right' when the native layout is right to left.
-  return isRightAligned === Boolean(I18nManager.isRTL) ? 'left' : 'right';
+  const areSidesSwapped = Boolean(I18nManager.isRTL && I18nManager.doLeftAndRightSwapInRTL);
+  return isRightAligned === areSidesSwapped ? 'left' : 'right';
 }
 
 export function Text({
