@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SignedOutState } from '@/components/auth/SignedOutState';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { OpportunityListSkeleton } from '@/components/opportunities/OpportunityListSkeleton';
 import { SavedEmptyState } from '@/components/saved/SavedEmptyState';
 import { SavedList } from '@/components/saved/SavedList';
@@ -16,7 +17,7 @@ export default function SavedScreen(): ReactElement {
   const isSignedIn = useIsSignedIn();
   const savedEntries = useSavedEntries();
   const { entries, status, error, updatedAt, isRefreshing, refresh, retry } = savedEntries;
-  const header = <TabHeader title={t('tabs.saved')} />;
+  const header = <TabHeader title={t('tabs.saved')} actions={<NotificationBell />} />;
 
   if (!isSignedIn) {
     return (

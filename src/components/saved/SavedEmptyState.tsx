@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, type IconName } from '@/components/ui';
-import type { SavedTab } from '@/utils/savedSections';
+import type { SavedTab } from '@/offline/savedSections';
 
 const TAB_ICONS: Record<SavedTab, IconName> = {
   all: 'bookmark',

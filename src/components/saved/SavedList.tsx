@@ -7,7 +7,7 @@ import { Notice, PagedList, SectionHeader, TopTabs } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/dates/useToday';
 import type { SavedEntriesResult } from '@/hooks/saved/useSavedEntries';
-import { buildSavedRows, filterEntries, SAVED_TABS, type SavedTab } from '@/utils/savedSections';
+import { buildSavedRows, filterEntries, SAVED_TABS, type SavedTab } from '@/offline/savedSections';
 
 import { ReminderNotice } from './ReminderNotice';
 import { SavedCard } from './SavedCard';

@@ -49,6 +49,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
         swipeableRef.current?.reset();
       }}
       containerStyle={styles.container}
+      childrenContainerStyle={styles.content}
     >
       {children}
     </Swipeable>
@@ -57,6 +58,8 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
 
 const useStyles = createStyles(({ colors }) => ({
   container: { overflow: 'visible' },
+  // A pressed card is translucent and would show the panel.
+  content: { borderRadius: radius.card, backgroundColor: colors.background },
   panel: { width: PANEL_WIDTH, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   // Extends under the card, so that its rounded corners show no gap.
   backdrop: {

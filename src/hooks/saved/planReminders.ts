@@ -1,10 +1,10 @@
 import type { Language } from '@/constants/languages';
 import { i18n } from '@/locales';
 import type { SavedCopy, SavedEntry } from '@/offline/savedEntries';
+import { filterEntries } from '@/offline/savedSections';
 import type { ScheduledNotification } from '@/services/localNotifications';
 import { formatDate } from '@/utils/dateFormat';
 import { addDays, getPakistanInstant, getToday } from '@/utils/dates';
-import { filterEntries } from '@/utils/savedSections';
 
 export const REMINDER_ID_PREFIX = 'reminder:';
 

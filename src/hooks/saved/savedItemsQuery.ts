@@ -4,10 +4,10 @@ import { listSavedItems, type SavedOpportunity } from '@/api/generated';
 import { queryClient, STALE_TIME_MS } from '@/api/queryClient';
 import { getAccountQueryKey } from '@/api/queryKeys';
 import { fitToBudget, type SavedEntry } from '@/offline/savedEntries';
+import { sortEntries } from '@/offline/savedSections';
 import { SAVED_LIST_BUDGET_BYTES } from '@/offline/storageBudgets';
 import { useSessionStore } from '@/stores/session';
 import { getToday } from '@/utils/dates';
-import { sortEntries } from '@/utils/savedSections';
 
 /** What the server has confirmed. Queued changes are never written here. */
 export interface SavedList {

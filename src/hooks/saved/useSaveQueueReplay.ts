@@ -31,7 +31,7 @@ function startReplay(userId: string): () => void {
   };
 }
 
-/** Keeps the signed-in account's queue flowing to the server, one change at a time. Mount once. */
+/** Replays the signed-in account's queue, one change at a time. Mount once. */
 export function useSaveQueueReplay(): void {
   const userId = useUserId();
   const isOffline = useIsOffline();

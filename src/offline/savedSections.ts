@@ -1,6 +1,6 @@
-import type { Availability } from '@/api/generated';
+import { getDaysUntil, isOpen } from '@/utils/dates';
 
-import { getDaysUntil, isOpen } from './dates';
+import type { SavedEntry } from './savedEntries';
 
 const WEEK_DAY_COUNT = 7;
 const MONTH_DAY_COUNT = 30;
@@ -10,19 +10,14 @@ export const SAVED_TABS = ['all', 'toApply', 'applied'] as const;
 export type SavedTab = (typeof SAVED_TABS)[number];
 export type SavedSection = 'week' | 'month' | 'later' | 'closed';
 
-interface Entry {
-  opportunity: { id: string; deadline: string; availability: Availability };
-  isApplied: boolean;
-}
-
-export function isEntryClosed({ opportunity }: Entry, today: string): boolean {
+function isEntryClosed({ opportunity }: SavedEntry, today: string): boolean {
   const { availability, deadline } = opportunity;
   return availability === 'closed' || availability === 'removed' || !isOpen(deadline, today);
 }
 
 /** Open entries by nearest deadline, then closed ones by latest deadline. */
-export function sortEntries<T extends Entry>(entries: T[], today: string): T[] {
-  const getSortKey = ({ opportunity }: T): string => opportunity.deadline + opportunity.id;
+export function sortEntries(entries: SavedEntry[], today: string): SavedEntry[] {
+  const getSortKey = ({ opportunity }: SavedEntry): string => opportunity.deadline + opportunity.id;
   const sortedEntries = [...entries].sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1));
   return [
     ...sortedEntries.filter((entry) => !isEntryClosed(entry, today)),
@@ -30,7 +25,7 @@ export function sortEntries<T extends Entry>(entries: T[], today: string): T[] {
   ];
 }
 
-export function filterEntries<T extends Entry>(entries: T[], tab: SavedTab, today: string): T[] {
+export function filterEntries(entries: SavedEntry[], tab: SavedTab, today: string): SavedEntry[] {
   switch (tab) {
     case 'all':
       return entries;
@@ -41,7 +36,7 @@ export function filterEntries<T extends Entry>(entries: T[], tab: SavedTab, toda
   }
 }
 
-function getSection(entry: Entry, today: string): SavedSection {
+function getSection(entry: SavedEntry, today: string): SavedSection {
   if (isEntryClosed(entry, today)) return 'closed';
   const dayCount = getDaysUntil(entry.opportunity.deadline, today);
   if (dayCount <= WEEK_DAY_COUNT) return 'week';
@@ -49,8 +44,11 @@ function getSection(entry: Entry, today: string): SavedSection {
 }
 
 /** Returns the sorted entries, with each section's name before its first entry. */
-export function buildSavedRows<T extends Entry>(entries: T[], today: string): (SavedSection | T)[] {
-  const rows: (SavedSection | T)[] = [];
+export function buildSavedRows(
+  entries: SavedEntry[],
+  today: string,
+): (SavedSection | SavedEntry)[] {
+  const rows: (SavedSection | SavedEntry)[] = [];
   for (const entry of sortEntries(entries, today)) {
     const section = getSection(entry, today);
     if (!rows.includes(section)) rows.push(section);
