@@ -49,7 +49,7 @@ export default function SearchScreen(): ReactElement {
     >
       <PagedList
         // A new search starts at the top of a new list.
-        key={JSON.stringify([search.query, filters])}
+        key={JSON.stringify([search.isIdle ? '' : search.query, filters])}
         data={search.isIdle ? [] : search.items}
         paging={search.isIdle ? undefined : search}
         keyExtractor={({ id }) => id}

@@ -15,6 +15,8 @@ import { TextSection } from './TextSection';
 interface OpportunityDetailBodyProps {
   opportunity: OpportunityContent;
   onOrganizationPress?: () => void;
+  /** Whether an opportunity without a poster gets its category's cover. */
+  hasCategoryCover?: boolean;
   /** Placed between the overview and the text sections. */
   children?: ReactNode;
 }
@@ -22,6 +24,7 @@ interface OpportunityDetailBodyProps {
 export function OpportunityDetailBody({
   opportunity,
   onOrganizationPress,
+  hasCategoryCover = true,
   children,
 }: OpportunityDetailBodyProps): ReactElement {
   const { t } = useTranslation('opportunity');
@@ -30,7 +33,9 @@ export function OpportunityDetailBody({
 
   return (
     <View style={styles.body}>
-      <OpportunityCover opportunity={opportunity} />
+      {hasCategoryCover || opportunity.imageUrl ? (
+        <OpportunityCover opportunity={opportunity} />
+      ) : null}
       <OpportunityOverview opportunity={opportunity} onOrganizationPress={onOrganizationPress} />
       {isGovernmentProgram && (
         <Notice
