@@ -31,6 +31,8 @@ async function waitForPaint(page: Page): Promise<void> {
 /** Resizes and recolours the live page, so that a scene loads the app once per language. */
 async function captureVariants(page: Page, language: Language, name: string): Promise<void> {
   for (const viewport of viewports) {
+    // A component that the resize mounts could miss a change of scheme right after it.
+    await page.emulateMedia({ colorScheme: 'light' });
     await page.setViewportSize(viewport);
     for (const { label, colorScheme } of themesByLanguage[language]) {
       await page.emulateMedia({ colorScheme });
