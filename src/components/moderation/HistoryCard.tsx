@@ -49,7 +49,7 @@ export function HistoryCard({ entry }: { entry: HistoryEntry }): ReactElement {
           {affectedUser && <Text variant="secondary">{formatAccountName(affectedUser, t)}</Text>}
           {reason && (
             <Text variant="secondary" color="textSecondary">
-              {t('history.reason', { reason })}
+              {`“${reason}”`}
             </Text>
           )}
           <Text variant="caption" color="textSecondary">

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { AccountReference } from '@/api/generated';
-import { isolateLeftToRight } from '@/utils/textDirection';
+import { isolateText } from '@/utils/textDirection';
 
 const SHORT_ID_LENGTH = 8;
 
@@ -10,6 +10,6 @@ export function formatAccountName(
   t: TFunction<'moderation'>,
 ): string {
   if (account === null) return t('account.deleted');
-  if (account.handle !== null) return isolateLeftToRight(`@${account.handle}`);
-  return t('account.withoutId', { id: isolateLeftToRight(account.id.slice(0, SHORT_ID_LENGTH)) });
+  if (account.handle !== null) return isolateText(`@${account.handle}`);
+  return t('account.withoutId', { id: isolateText(account.id.slice(0, SHORT_ID_LENGTH)) });
 }

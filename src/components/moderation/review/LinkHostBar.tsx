@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { getHostName } from '@/utils/links';
-import { isolateLeftToRight } from '@/utils/textDirection';
+import { isolateText } from '@/utils/textDirection';
 
 /** Stays in view at every scroll position, so that no decision is made without seeing the host. */
 export function LinkHostBar({ applyUrl }: { applyUrl: string | null }): ReactElement {
@@ -15,7 +15,7 @@ export function LinkHostBar({ applyUrl }: { applyUrl: string | null }): ReactEle
   return (
     <Notice
       icon={host ? 'public' : 'link-off'}
-      title={host ? t('review.linkHost', { host: isolateLeftToRight(host) }) : t('review.noLink')}
+      title={host ? t('review.linkHost', { host: isolateText(host) }) : t('review.noLink')}
       style={styles.bar}
     />
   );

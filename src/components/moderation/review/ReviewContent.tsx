@@ -52,7 +52,7 @@ export function ReviewContent({ review, navigation }: ReviewContentProps): React
           ))}
         </SectionCard>
       )}
-      <OpportunityDetailBody opportunity={review}>
+      <OpportunityDetailBody opportunity={review} hasCategoryCover={false}>
         <SubmitterCard review={review} />
         <EligibilityCard opportunity={review} isPreview />
       </OpportunityDetailBody>

@@ -138,6 +138,6 @@ test('a rejection while offline is blocked and keeps the reason', async () => {
 
   await pressEnabledButton('Reject post');
 
-  expect(await screen.findByText(/You're offline/)).toBeVisible();
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Wrong city')).toBeVisible();
 });
