@@ -1,6 +1,7 @@
 // Exports the production entry for both platforms and checks the bundles' contents and sizes.
 import execa from 'execa';
 import { readFileSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { rootDirectory } from '../dev/stack/paths';
@@ -34,7 +35,9 @@ function formatMegabytes(byteCount: number): string {
 }
 
 async function exportBundles(): Promise<ExportMetadata> {
-  const args = ['export', '--platform=android', '--platform=ios', '--source-maps'];
+  // By default Metro uses only one of two cores.
+  const workerOption = `--max-workers=${availableParallelism()}`;
+  const args = ['export', '--platform=android', '--platform=ios', '--source-maps', workerOption];
   await execa('expo', canCompileBytecode ? args : [...args, '--no-bytecode'], {
     cwd: rootDirectory,
     preferLocal: true,

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import serveHandler from 'serve-handler';
 
@@ -19,7 +19,15 @@ export async function startPreview(): Promise<Preview> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'dareecha-preview-'));
   await execa(
     'expo',
-    ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    [
+      'export',
+      '--platform',
+      'web',
+      '--no-minify',
+      `--max-workers=${availableParallelism()}`,
+      '--output-dir',
+      outputDirectory,
+    ],
     {
       cwd: devDirectory,
       preferLocal: true,
