@@ -33,7 +33,7 @@ def get_page(client, session):
             phone="+923000000000",
             education=[education],
             interests=["job", "robotics"],
-            socials=[{"platform": "Website", "url": "https://example.org/me"}],
+            socials=[{"platform": "LinkedIn", "url": "https://example.org/me"}],
             **overrides,
         )
         return await client.get("/p/abcd2345")
@@ -46,6 +46,12 @@ async def test_page_shows_only_public_field(get_page, field_name):
     response = await get_page(visibility={field_name: True})
 
     assert [name for name, text in FIELD_TEXTS.items() if text in response.text] == [field_name]
+
+
+async def test_link_is_not_labelled_with_its_claimed_platform(get_page):
+    response = await get_page(visibility={"socials": True})
+
+    assert "LinkedIn" not in response.text
 
 
 async def test_page_is_neither_cached_nor_indexed(get_page):

@@ -39,7 +39,7 @@ body:lang(ur) { line-height: 1.8; }
 a { color: var(--accent); }
 header, footer { display: flex; flex-wrap: wrap; align-items: center; gap: 0 16px; }
 header { justify-content: space-between; padding: 10px 0; }
-header a, footer a, dd a { display: inline-block; min-width: 44px; padding: 10px 0; }
+header a, footer a { display: inline-block; min-width: 44px; padding: 10px 0; }
 header b { display: flex; align-items: center; gap: 10px; font-size: 1.25rem; }
 footer { margin-top: 16px; color: var(--secondary); font-size: 0.8125rem; }
 main, .body { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }

@@ -47,11 +47,10 @@
 {% if profile.socials %}
 <section class="card body">
   <h2>{{ labels.socials }}</h2>
-  <dl>
+  {# `platform` is omitted: it is user text, so it could name a site that the link does not open. #}
   {% for social in profile.socials %}
-  <div><dt><bdi>{{ social.platform }}</bdi></dt><dd><a href="{{ social.url }}" rel="nofollow ugc noopener" dir="ltr">{{ social.url }}</a></dd></div>
+  <a class="button" href="{{ social.url }}" rel="nofollow ugc noopener" dir="ltr">{{ social.url }}</a>
   {% endfor %}
-  </dl>
 </section>
 {% endif %}
 {{ app_buttons("p/" ~ profile.public_code) }}
