@@ -1,6 +1,12 @@
+import type { Locator } from '@playwright/test';
+
 import { scene } from '../support/scene';
 
 const matchingTitle = 'Undergraduate Merit Scholarship';
+
+async function scrollToTop(locator: Locator): Promise<void> {
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
 
 scene('matching profile', async ({ page, app, t, capture }) => {
   await app.signIn('student');
@@ -10,7 +16,7 @@ scene('matching profile', async ({ page, app, t, capture }) => {
   await capture('for-you');
 
   await page.getByText(matchingTitle).first().click();
-  await page.getByText(t('eligibility:disclaimer')).scrollIntoViewIfNeeded();
+  await scrollToTop(page.getByText(t('eligibility:title')));
   await capture('eligibility-match');
 });
 
@@ -30,14 +36,14 @@ scene('met, unmet and unknown criteria', async ({ page, app, t, capture }) => {
   await app.signIn('student');
   await app.open(`/o/${opportunity.id}`);
   await page.getByText(t('eligibility:unranked')).waitFor();
-  await page.getByText(t('eligibility:disclaimer')).scrollIntoViewIfNeeded();
+  await scrollToTop(page.getByText(t('eligibility:title')));
   await capture('eligibility-mixed');
 });
 
 scene('visitor', async ({ page, app, t, capture }) => {
   await app.open('/');
   await page.getByText(matchingTitle).first().click();
-  await page.getByText(t('eligibility:disclaimer')).scrollIntoViewIfNeeded();
+  await scrollToTop(page.getByText(t('eligibility:title')));
   await capture('eligibility-unknown');
 
   await page.goBack();

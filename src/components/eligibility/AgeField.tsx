@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField, type FieldProps } from '@/components/ui';
@@ -18,10 +19,13 @@ function parseAge(text: string): number | null {
 }
 
 export function AgeField({ value, onChange, ...fieldProps }: AgeFieldProps): ReactElement {
+  const { t } = useTranslation('eligibility');
+
   return (
     <View style={styles.field}>
       <TextField
         {...fieldProps}
+        placeholder={t('fields.anyAge')}
         inputMode="numeric"
         maxLength={MAX_DIGIT_COUNT}
         value={value?.toString() ?? ''}
