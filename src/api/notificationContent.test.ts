@@ -1,3 +1,4 @@
+import { getTextDirection } from '@/utils/textDirection';
 import { buildNotification } from '@tests/factories/notification';
 
 import { NotificationEventSchema } from './generated/schemas.gen';
@@ -42,4 +43,23 @@ test.each([
   ['announcement', '/notifications'],
 ])('%s opens %s', (event, expectedPath) => {
   expect(getNotificationPath(buildNotification({ event, targetId: 'target' }))).toBe(expectedPath);
+});
+
+test.each([
+  [
+    'submission_approved',
+    'ur',
+    'A very long English title with many more words than its sentence',
+    'rtl',
+  ],
+  ['submission_approved', 'en', 'بلوچستان کے نوجوانوں کے لیے افسانہ نویسی کا مقابلہ', 'ltr'],
+  ['opportunity_published', 'en', 'افسانہ نویسی کا مقابلہ', 'rtl'],
+  ['opportunity_published', 'ur', 'Field Officer', 'ltr'],
+])('the body of %s in %s with the title "%s" is %s', (event, language, title, expected) => {
+  const { body } = translateNotification(
+    buildNotification({ event, parameters: { title } }),
+    language,
+  );
+
+  expect(getTextDirection(body)).toBe(expected);
 });

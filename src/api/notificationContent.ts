@@ -1,6 +1,7 @@
 import type { Language } from '@/constants/languages';
 import { i18n } from '@/locales';
 import { formatDate } from '@/utils/dateFormat';
+import { getTextDirection, isolateText } from '@/utils/textDirection';
 
 import type { NotificationItem } from './generated';
 
@@ -14,6 +15,12 @@ export interface NotificationText {
   body: string;
 }
 
+/** Formats a date, and isolates text whose direction differs from that of `language`. */
+function formatParameter(name: string, value: string, language: Language): string {
+  if (name === 'deadline') return formatDate(value, language);
+  return getTextDirection(value) === i18n.dir(language) ? value : isolateText(value);
+}
+
 /** An event that is newer than this build of the app keeps the server's English text. */
 export function translateNotification(
   { event, parameters, title, body }: NotificationItem,
@@ -21,10 +28,12 @@ export function translateNotification(
 ): NotificationText {
   if (!i18n.exists(`notifications:events.${event}.title`)) return { title, body };
   const t = i18n.getFixedT(language, 'notifications');
-  const replace = {
-    ...parameters,
-    deadline: parameters.deadline && formatDate(parameters.deadline, language),
-  };
+  const replace = Object.fromEntries(
+    Object.entries(parameters).map(([name, value]) => [
+      name,
+      formatParameter(name, value, language),
+    ]),
+  );
   return {
     title: t(`events.${event}.title`, { replace }),
     body: t(`events.${event}.body`, { replace }),

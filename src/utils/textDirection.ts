@@ -3,18 +3,19 @@ import type { Direction } from '@/constants/languages';
 const ARABIC_WORDS = /[\u0620-\u065F\u066E-\u06D3\u0750-\u077F\uFB50-\uFDFF\uFE70-\uFEFC]+/g;
 const LATIN_WORDS = /[A-Za-z\u00C0-\u024F]+/g;
 const LINKS = /(?:https?:\/\/|www\.)\S+/g;
+const ISOLATED_RUNS = /\u2068[^\u2069]*\u2069/g;
 const DIRECTION_MARKS: Record<Direction, string> = { ltr: '\u200E', rtl: '\u200F' };
 
 export function hasArabicScript(text: string): boolean {
   return text.search(ARABIC_WORDS) >= 0;
 }
 
-/** Returns the direction of most words in `text`, links excluded; a tie is right to left. */
+/** Returns the direction of most words in `text`, except links and isolated runs; a tie is RTL. */
 export function getTextDirection(text: string): Direction {
   if (!hasArabicScript(text)) {
     return 'ltr';
   }
-  const prose = text.replace(LINKS, '');
+  const prose = (text.replace(ISOLATED_RUNS, '') || text).replace(LINKS, '');
   const arabicWordCount = prose.match(ARABIC_WORDS)?.length ?? 0;
   const latinWordCount = prose.match(LATIN_WORDS)?.length ?? 0;
   return arabicWordCount >= latinWordCount ? 'rtl' : 'ltr';
@@ -37,4 +38,9 @@ export function getDirectionMark(text: string, direction: Direction): string | n
 /** Keeps a phone number, handle or link in order when it is embedded in an Urdu sentence. */
 export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
+}
+
+/** Lets `text` keep its own direction inside a sentence without deciding the sentence's. */
+export function isolateText(text: string): string {
+  return `\u2068${text}\u2069`;
 }

@@ -80,7 +80,7 @@ test('a change that fails is reverted', async () => {
   failRequests((_, { method }) => method === 'put');
 
   fireEvent.press(category);
-  await screen.findByText(/connect/i);
+  await screen.findByText(/^Couldn't reach/);
 
   await waitFor(() => expect(screen.getByRole('checkbox', { name: 'Jobs' })).not.toBeChecked());
 });

@@ -6,6 +6,7 @@ import { hasErrorCode } from '@/api/ApiError';
 import { applyFieldErrors } from '@/api/applyFieldErrors';
 import type { OpportunitySummary, Submission } from '@/api/generated';
 import { invalidateCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useNotificationPermission } from '@/hooks/data/useNotificationPermission';
 import { useOnlineGuard } from '@/hooks/data/useOnlineGuard';
 
 import type { SubmissionForm, ValidFormValues } from './formValues';
@@ -71,6 +72,7 @@ export function useSendSubmission({
   onFinished,
 }: SendOptions): SendSubmission {
   const runIfOnline = useOnlineGuard();
+  const { requestPermission } = useNotificationPermission();
   const [warning, setWarning] = useState<SendWarning | null>(null);
   const mutation = useMutation({
     mutationFn: (request: SendRequest) =>
@@ -80,7 +82,10 @@ export function useSendSubmission({
       if ('kind' in result) return;
       await onSaved();
       handleSubmissionChange(result);
-      if (values.acceptsPostingRules) void invalidateCurrentUser();
+      if (!values.acceptsPostingRules) return;
+      void invalidateCurrentUser();
+      // The rules are accepted with an account's first submission, whose decision is an alert.
+      void requestPermission();
     },
   });
 

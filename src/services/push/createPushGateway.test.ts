@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
+import { configureApiClient } from '@/api/configureApiClient';
 import { resetConnectivity, useConnectivityStore } from '@/offline/connectivity';
 import { endSession, restoreSession } from '@/stores/session';
 import { createNotificationRoutes } from '@dev/fakeServer/notificationRoutes';
@@ -41,6 +42,7 @@ async function createGateway({ permission = 'granted', notifications = [] } = {}
 async function startGateway(options) {
   const context = await createGateway(options);
   const messages = [];
+  configureApiClient(context.services.apiUrl);
   await restoreSession(context.services.tokenStorage);
   unsubscribe = context.gateway.onMessage((message) => messages.push(message));
 

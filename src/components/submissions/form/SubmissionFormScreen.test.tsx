@@ -61,6 +61,16 @@ test('a first submission is blocked until the posting rules are accepted', async
   expect(listRequests('POST', '/opportunities')).toEqual([]);
 });
 
+test('a first submission asks for notification permission', async () => {
+  const { services } = await renderSubmitForm({ account: { hasAcceptedPostingRules: false } });
+  await fillSubmitForm();
+  fireEvent.press(screen.getByRole('checkbox', { name: /rules/ }));
+
+  await pressButton('Send for review');
+
+  await waitFor(() => expect(services.localNotifications.permission).toBe('granted'));
+});
+
 test('the preview shows the completed link before the rules are accepted', async () => {
   await renderSubmitForm({ account: { hasAcceptedPostingRules: false } });
   await fillSubmitForm();
