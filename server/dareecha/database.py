@@ -31,6 +31,8 @@ _PLANNER_SETTINGS = {
 
 # SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 _UNAVAILABLE_SQLSTATE_CLASSES = ("08", "53", "57")
+# A deadlock, and a reference to a row that was deleted after the request had read it.
+_CONCURRENT_CHANGE_SQLSTATES = ("40P01", "23503")
 
 
 async def connect_database(
@@ -75,6 +77,14 @@ def is_database_unavailable(error: BaseException) -> bool:
     sqlstate = getattr(error, "sqlstate", None) or ""
     return sqlstate.startswith(_UNAVAILABLE_SQLSTATE_CLASSES) or isinstance(
         error, OSError | exc.TimeoutError
+    )
+
+
+def is_concurrent_change(error: BaseException) -> bool:
+    """Return whether another transaction made this one fail, so that a retry can succeed."""
+    return (
+        isinstance(error, exc.DBAPIError)
+        and getattr(error.orig, "sqlstate", None) in _CONCURRENT_CHANGE_SQLSTATES
     )
 
 

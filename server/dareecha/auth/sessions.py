@@ -3,6 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.auth.models import User, UserSession
@@ -44,5 +45,10 @@ async def authenticate_token(
     if user_session is None or now - user_session.last_used_at > SESSION_IDLE_TIMEOUT:
         raise UnauthorizedError("session is revoked or expired")
     if now - user_session.last_used_at > LAST_USED_UPDATE_INTERVAL:
-        user_session.last_used_at = now
+        # A statement, because a flush fails on a session that was revoked since it was read.
+        await session.execute(
+            update(UserSession).filter_by(id=user_session.id).values(last_used_at=now)
+        )
+        # Releases the row lock, for which an account deletion would wait while it holds the user.
+        await session.commit()
     return user_session

@@ -1,6 +1,7 @@
 """Every write to the published record."""
 
-from collections.abc import Collection
+import asyncio
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
@@ -11,6 +12,7 @@ from dareecha.opportunities.models import CONTENT_FIELD_NAMES, Opportunity, Publ
 from dareecha.opportunities.redaction import build_redacted_fields
 from dareecha.organizations.models import Organization, OrganizationStatus
 from dareecha.response_cache import invalidate_public_responses
+from dareecha.row_locks import lock_rows
 from dareecha.search.indexing import add_search_terms, build_search_document
 
 
@@ -27,6 +29,12 @@ def _apply_organization(
         organization is not None and organization.status != OrganizationStatus.APPROVED
     )
     return document.terms
+
+
+def _apply_organization_to_all(
+    records: Sequence[PublishedOpportunity], organization: Organization
+) -> list[str]:
+    return [term for record in records for term in _apply_organization(record, organization)]
 
 
 async def publish_content(session: AsyncSession, *, opportunity: Opportunity) -> None:
@@ -58,16 +66,18 @@ async def publish_content(session: AsyncSession, *, opportunity: Opportunity) ->
 async def set_availability(
     session: AsyncSession, *, opportunity_ids: Collection[UUID], availability: Availability
 ) -> None:
+    is_selected = PublishedOpportunity.id == any_(literal(list(opportunity_ids), ARRAY(Uuid)))
+    await lock_rows(session, id_column=PublishedOpportunity.id, condition=is_selected)
     await session.execute(
         update(PublishedOpportunity)
-        .where(PublishedOpportunity.id == any_(literal(list(opportunity_ids), ARRAY(Uuid))))
+        .where(is_selected)
         .values(availability=availability, revision=PublishedOpportunity.revision + 1)
     )
     await invalidate_public_responses(session)
 
 
 async def remove_content(session: AsyncSession, *, opportunity_id: UUID) -> None:
-    """Erase the published text of a fake opportunity. Its working copy stays as evidence."""
+    """Erase the published text of a fake opportunity. Its working copy's stays as evidence."""
     record = await session.get_one(PublishedOpportunity, opportunity_id, populate_existing=True)
     for field_name, value in build_redacted_fields(record).items():
         setattr(record, field_name, value)
@@ -80,6 +90,7 @@ async def refresh_organization(session: AsyncSession, *, organization: Organizat
     """Propagate any change of `organization` to search, phones' caches and cached responses."""
     await session.flush()
     belongs_to_organization = PublishedOpportunity.organization_id == organization.id
+    await lock_rows(session, id_column=PublishedOpportunity.id, condition=belongs_to_organization)
     await session.execute(
         update(PublishedOpportunity)
         .where(belongs_to_organization)
@@ -94,6 +105,6 @@ async def refresh_organization(session: AsyncSession, *, organization: Organizat
             belongs_to_organization, PublishedOpportunity.availability == Availability.OPEN
         )
     )
-    terms = [term for record in open_records for term in _apply_organization(record, organization)]
+    terms = await asyncio.to_thread(_apply_organization_to_all, open_records.all(), organization)
     await add_search_terms(session, terms=terms)
     await invalidate_public_responses(session)

@@ -1,0 +1,131 @@
+"""Each test pauses one transaction, starts another, and resumes once that one waits for a lock."""
+
+import asyncio
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import delete, text, update
+
+from dareecha.auth.models import User, UserSession
+from dareecha.clock import get_current_time
+from dareecha.database import open_request_session
+from dareecha.moderation.decisions import approve_opportunity
+from dareecha.moderation.organizations.requests import approve_request
+from dareecha.opportunities.transitions import lock_opportunity
+from dareecha.organizations.models import OrganizationStatus
+from tests.factories import (
+    create_moderator,
+    create_organization,
+    create_pending_opportunity,
+    create_user,
+)
+from tests.faults.polling import wait_until
+from tests.moderation.requests import post_approval
+
+SELECT_HAS_WAITING_CONNECTION = text("""
+    SELECT EXISTS (
+        SELECT FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'
+    )
+""")
+
+
+@pytest.fixture
+async def user(session):
+    return await create_user(session)
+
+
+@pytest.fixture
+async def user_client(create_client, user):
+    return await create_client(user)
+
+
+@pytest.fixture
+async def moderator(session):
+    return await create_moderator(session)
+
+
+@pytest.fixture
+def start_until_blocked(app):
+    """Returns a function that runs a coroutine as a task until it waits for a lock or ends."""
+
+    async def start_task(coroutine):
+        task = asyncio.create_task(coroutine)
+
+        async def is_blocked():
+            async with app.state.read_engine.connect() as connection:
+                return task.done() or await connection.scalar(SELECT_HAS_WAITING_CONNECTION)
+
+        await wait_until(is_blocked)
+        return task
+
+    return start_task
+
+
+async def test_account_deletion_waits_for_the_approval_of_its_submission(
+    session, user, user_client, moderator, start_until_blocked
+):
+    opportunity = await create_pending_opportunity(session, submitted_by=user.id)
+    await lock_opportunity(session, opportunity_id=opportunity.id)
+    deletion = await start_until_blocked(user_client.delete("/me"))
+
+    await approve_opportunity(
+        session, moderator=moderator, opportunity_id=opportunity.id, version=1
+    )
+    await session.commit()
+
+    assert (await deletion).status_code == 204
+
+
+async def test_account_deletion_waits_for_the_approval_of_its_organization(
+    session, user, user_client, moderator, start_until_blocked
+):
+    organization = await create_organization(
+        session, status=OrganizationStatus.PENDING, requested_by=user.id
+    )
+    await session.refresh(organization, with_for_update={"key_share": True})
+    deletion = await start_until_blocked(user_client.delete("/me"))
+
+    await approve_request(session, moderator=moderator, organization_id=organization.id)
+    await session.commit()
+
+    assert (await deletion).status_code == 204
+
+
+async def test_request_survives_the_revocation_of_its_session(
+    session, user_client, start_until_blocked
+):
+    last_used_at = get_current_time() - timedelta(days=2)
+    await session.execute(update(UserSession).values(last_used_at=last_used_at))
+    await session.commit()
+    await session.execute(delete(UserSession))
+    request = await start_until_blocked(user_client.get("/me"))
+
+    await session.commit()
+
+    assert (await request).status_code == 200
+
+
+async def test_reference_to_a_row_that_was_just_deleted_is_503(
+    session, moderator, create_client, start_until_blocked
+):
+    opportunity = await create_pending_opportunity(session)
+    client = await create_client(moderator)
+    await session.execute(delete(User))
+    request = await start_until_blocked(post_approval(client, opportunity))
+
+    await session.commit()
+
+    response = await request
+    assert (response.status_code, response.json()["code"]) == (503, "concurrent_change")
+
+
+async def test_deadlock_is_503(app, session, client):
+    async def raise_deadlock():
+        await session.execute(text("DO $$ BEGIN RAISE deadlock_detected; END $$"))
+
+    app.dependency_overrides[open_request_session] = raise_deadlock
+
+    response = await client.get("/ready")
+
+    assert (response.status_code, response.json()["code"]) == (503, "concurrent_change")
