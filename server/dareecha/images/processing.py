@@ -6,11 +6,16 @@ from io import SEEK_END, BytesIO
 from math import prod
 from typing import BinaryIO
 
-from PIL import ExifTags, Image, ImageOps, PngImagePlugin
+from PIL import ExifTags, Image, ImageOps, JpegImagePlugin, PngImagePlugin
 
 from dareecha.errors import InvalidFieldError, PayloadTooLargeError
 from dareecha.images.colors import convert_to_srgb, flatten_pixels
-from dareecha.images.limits import MAX_IMAGE_BYTES, MAX_IMAGE_EDGE_PIXELS, MAX_IMAGE_PIXELS
+from dareecha.images.limits import (
+    MAX_IMAGE_BYTES,
+    MAX_IMAGE_EDGE_PIXELS,
+    MAX_IMAGE_PIXELS,
+    MAX_UNSUBSAMPLED_PROGRESSIVE_PIXELS,
+)
 from dareecha.images.paths import ImageSize
 
 ProcessedImage = dict[ImageSize, bytes]
@@ -19,13 +24,15 @@ OUTPUT_EDGE_PIXELS: dict[ImageSize, int] = {"display": 1600, "thumbnail": 480}
 JPEG_QUALITY = 80
 
 _SIGNATURES = (b"\xff\xd8\xff", b"\x89PNG\r\n\x1a\n")
+_CHROMA_SUBSAMPLING_420 = 2
 _DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, struct.error)
 _ERROR_MESSAGES = {
     "unsupported_image_type": "Use a JPEG or PNG image.",
     "damaged_image": "This image is damaged or incomplete. Pick another one.",
     "too_many_pixels": (
         f"Use an image of at most {MAX_IMAGE_PIXELS // 10**6} megapixels "
-        f"and {MAX_IMAGE_EDGE_PIXELS:,} pixels a side."
+        f"({MAX_UNSUBSAMPLED_PROGRESSIVE_PIXELS // 10**6} for a progressive JPEG without 4:2:0 "
+        f"subsampling) and {MAX_IMAGE_EDGE_PIXELS:,} pixels a side."
     ),
 }
 
@@ -46,12 +53,23 @@ def _validate_file(file: BinaryIO) -> None:
         raise _build_file_error("unsupported_image_type")
 
 
+def _validate_size(image: Image.Image) -> None:
+    is_unsubsampled_progressive = (
+        "progressive" in image.info
+        and JpegImagePlugin.get_sampling(image) != _CHROMA_SUBSAMPLING_420
+    )
+    max_pixel_count = (
+        MAX_UNSUBSAMPLED_PROGRESSIVE_PIXELS if is_unsubsampled_progressive else MAX_IMAGE_PIXELS
+    )
+    if prod(image.size) > max_pixel_count or max(image.size) > MAX_IMAGE_EDGE_PIXELS:
+        raise _build_file_error("too_many_pixels")
+
+
 def _decode_display_image(file: BinaryIO) -> Image.Image:
     """Return upright sRGB pixels no larger than the display size."""
     max_size = (OUTPUT_EDGE_PIXELS["display"],) * 2
     with closing(Image.open(file, formats=("JPEG", "PNG"))) as source:
-        if prod(source.size) > MAX_IMAGE_PIXELS or max(source.size) > MAX_IMAGE_EDGE_PIXELS:
-            raise _build_file_error("too_many_pixels")
+        _validate_size(source)
         # Lets the JPEG decoder skip detail that the display size cannot show.
         scale = max(1.0, max(source.size) / max_size[0])
         source.draft(None, (int(source.width / scale) or 1, int(source.height / scale) or 1))

@@ -127,3 +127,16 @@ def test_file_at_the_byte_limit_is_accepted():
 def test_file_over_the_byte_limit_is_refused():
     with pytest.raises(PayloadTooLargeError):
         process_image(BytesIO(build_jpeg().ljust(MAX_IMAGE_BYTES + 1, b"\0")))
+
+
+@pytest.mark.parametrize(("mode", "options"), [("CMYK", {}), ("RGB", {"subsampling": "4:4:4"})])
+def test_unsubsampled_progressive_jpeg_over_6_megapixels_is_refused(mode, options):
+    content = encode_image(Image.new(mode, (3000, 2001)), "JPEG", progressive=True, **options)
+
+    assert get_refusal_code(content) == "too_many_pixels"
+
+
+def test_subsampled_progressive_jpeg_over_6_megapixels_is_accepted():
+    content = encode_image(Image.new("RGB", (3200, 2000)), "JPEG", progressive=True)
+
+    assert decode_output(content).size == (1600, 1000)
