@@ -12,6 +12,7 @@ from dareecha.errors import ErrorResponse
 from dareecha.events import EventListener
 from dareecha.jobs.scheduler import run_scheduler
 from dareecha.logs import configure_logging
+from dareecha.middleware.no_store import NoStoreMiddleware
 from dareecha.middleware.public_cache import PublicCacheMiddleware
 from dareecha.middleware.request_limits import RequestLimitsMiddleware
 from dareecha.middleware.request_log import RequestLogMiddleware
@@ -62,6 +63,7 @@ def _add_middleware(app: FastAPI, settings: Settings) -> None:
     app.add_middleware(GZipMiddleware, compresslevel=5)
     app.add_middleware(PublicCacheMiddleware, cache=app.state.response_cache)
     app.add_middleware(RequestLimitsMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

@@ -1,8 +1,12 @@
+import re
 from secrets import token_hex
 from time import perf_counter
 
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+# A public code is all that it takes to open a profile.
+_PUBLIC_CODE_PATH = re.compile(r"^/(p|profiles)/.+", re.DOTALL)
 
 logger = structlog.get_logger()
 
@@ -27,7 +31,7 @@ class RequestLogMiddleware:
                 logger.info(
                     "request",
                     method=scope["method"],
-                    path=scope["path"],
+                    path=_PUBLIC_CODE_PATH.sub(r"/\1/{publicCode}", scope["path"]),
                     status=message["status"],
                     duration_ms=round((perf_counter() - start_time) * 1000, 1),
                 )

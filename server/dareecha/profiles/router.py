@@ -1,10 +1,9 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, HTTPException, Path, Query, Response
+from fastapi import APIRouter, Path, Query
 
 from dareecha.auth.dependencies import CurrentUser, CurrentUserSession
 from dareecha.database import DatabaseSession
-from dareecha.errors import NotFoundError
 from dareecha.pin.tokens import PinTokenHeader
 from dareecha.profiles import public_profiles, service
 from dareecha.profiles.handles import is_handle_available
@@ -12,14 +11,7 @@ from dareecha.profiles.inputs import Handle, ProfileInput
 from dareecha.profiles.schemas import HandleAvailability, MyProfile, PublicProfile
 from dareecha.settings import AppSettings
 
-NO_STORE_HEADERS = {"Cache-Control": "no-store"}
-
-
-async def disable_caching(response: Response) -> None:
-    response.headers.update(NO_STORE_HEADERS)
-
-
-router = APIRouter(tags=["profiles"], dependencies=[Depends(disable_caching)])
+router = APIRouter(tags=["profiles"])
 
 
 @router.get("/me/profile")
@@ -70,8 +62,4 @@ async def get_handle_availability(
 async def get_public_profile(
     session: DatabaseSession, public_code: Annotated[str, Path(alias="publicCode")]
 ) -> PublicProfile:
-    try:
-        return await public_profiles.get_public_profile(session, public_code=public_code)
-    except NotFoundError as error:
-        # Without the header, a proxy may cache a 404 for an ID that is completed later.
-        raise HTTPException(error.status_code, str(error), NO_STORE_HEADERS) from error
+    return await public_profiles.get_public_profile(session, public_code=public_code)
