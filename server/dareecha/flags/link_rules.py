@@ -2,9 +2,14 @@
 
 from dareecha.parsing.contacts import EMAIL_ADDRESS, LANDLINE_NUMBER, MOBILE_NUMBER
 from dareecha.parsing.folding import compile_terms, fold_text, split_sentences
-from dareecha.parsing.links import has_host_in, is_messaging_link, list_link_texts
+from dareecha.parsing.links import (
+    GOVERNMENT_DOMAINS,
+    has_host_in,
+    is_messaging_link,
+    list_link_texts,
+)
 
-_OFFICIAL_DOMAINS = ("gov.pk", "gob.pk", "edu.pk")
+_OFFICIAL_DOMAINS = (*GOVERNMENT_DOMAINS, "edu.pk")
 _SHORTENER_DOMAINS = (
     *("bit.ly", "bitly.com", "tinyurl.com", "t.co", "t.ly", "goo.gl", "ow.ly", "is.gd", "v.gd"),
     *("cutt.ly", "rb.gy", "shorturl.at", "tiny.cc", "rebrand.ly", "buff.ly", "lnkd.in", "s.id"),

@@ -19,6 +19,7 @@ _LINK = re.compile(
 )
 # Degrees and frameworks that look like a bare domain name.
 _NOT_A_LINK = re.compile(r"(?:[bmid]\.com|(?:asp|vb|ado)\.net|socket\.io)(?:/|$)")
+GOVERNMENT_DOMAINS = ("gov.pk", "gob.pk")
 _MESSAGING_HOSTS = ("wa.me", "wa.link", "whatsapp.com", "t.me", "telegram.me")
 _SOCIAL_HOSTS = ("facebook.com", "fb.com", "instagram.com", "youtube.com", "youtu.be", "x.com")
 _MAP_HOSTS = ("maps.app.goo.gl", "maps.google.com")

@@ -7,9 +7,10 @@ from fastapi.responses import HTMLResponse
 
 from dareecha.database import DatabaseSession
 from dareecha.errors import NotFoundError
-from dareecha.opportunities.enums import Availability
+from dareecha.opportunities.enums import Availability, Category
 from dareecha.opportunities.schemas import OpportunityDetail
 from dareecha.opportunities.service import get_published_opportunity
+from dareecha.parsing.links import GOVERNMENT_DOMAINS, has_host_in
 from dareecha.settings import AppSettings, Settings
 from dareecha.web_pages.localization import Language, PageLanguage
 from dareecha.web_pages.rendering import render_message_page, render_page
@@ -46,6 +47,11 @@ def _parse_id(opportunity_id: str) -> UUID:
         raise NotFoundError(f"opportunity_id is not a UUID: {opportunity_id!r}") from error
 
 
+def _is_government(opportunity: OpportunityDetail) -> bool:
+    has_government_link = has_host_in(opportunity.apply_url or "", GOVERNMENT_DOMAINS)
+    return has_government_link or opportunity.category == Category.GOVERNMENT_PROGRAM
+
+
 def _render_opportunity(
     opportunity: OpportunityDetail, *, settings: Settings, language: Language
 ) -> HTMLResponse:
@@ -58,6 +64,7 @@ def _render_opportunity(
             language=language,
             opportunity=opportunity,
             texts=texts,
+            is_government=_is_government(opportunity),
             max_text_length=max_text_length,
             is_shortened=longest_length > max_text_length,
         )

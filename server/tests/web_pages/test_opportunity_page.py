@@ -60,10 +60,26 @@ async def test_page_has_download_link_only_if_set(get_page, override_settings, d
 
 
 @pytest.mark.parametrize("category", [Category.GOVERNMENT_PROGRAM, Category.JOB])
-async def test_page_has_notice_only_for_government_program(get_page, category):
+async def test_page_has_notice_for_the_government_category(get_page, category):
     response = await get_page(category=category)
 
     assert ("is unofficial" in response.text) == (category == Category.GOVERNMENT_PROGRAM)
+
+
+@pytest.mark.parametrize(
+    ("apply_url", "has_notice"),
+    [
+        ("https://bpsc.gob.pk/jobs", True),
+        ("https://WWW.HEC.GOV.PK:443/apply", True),
+        ("https://gov.pk.example.org", False),
+        ("https://notgov.pk", False),
+        ("https://example.org/hec.gov.pk", False),
+    ],
+)
+async def test_page_has_notice_for_a_government_link(get_page, apply_url, has_notice):
+    response = await get_page(apply_url=apply_url)
+
+    assert ("is unofficial" in response.text) == has_notice
 
 
 async def test_page_escapes_user_text(get_page, session):

@@ -40,7 +40,7 @@
     {{ app_buttons("o/" ~ opportunity.id) }}
   </div>
 </article>
-{% if opportunity.category == "government_program" %}<p class="notice">{{ labels.government_notice }}</p>{% endif %}
+{% if is_government %}<p class="notice">{{ labels.government_notice }}</p>{% endif %}
 {% for name, text in texts.items() %}
 <section class="card body">
   <h2>{{ labels[name] }}</h2>
