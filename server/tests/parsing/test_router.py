@@ -1,5 +1,6 @@
 import pytest
 
+from dareecha.parsing.service import parse_post
 from tests.factories import create_user
 
 
@@ -25,3 +26,18 @@ async def test_parse_limits_text_length(signed_in_client, length, status_code):
     response = await signed_in_client.post("/opportunities/parse", json={"text": "ک" * length})
 
     assert response.status_code == status_code
+
+
+async def test_parsing_holds_no_database_connection(app, session, create_client, monkeypatch):
+    client = await create_client(await create_user(session))
+    connection_counts = []
+
+    def record_connection_count(text, *, today):
+        connection_counts.append(app.state.engine.pool.checkedout())
+        return parse_post(text, today=today)
+
+    monkeypatch.setattr("dareecha.parsing.router.parse_post", record_connection_count)
+
+    await client.post("/opportunities/parse", json={"text": "Field Officer"})
+
+    assert connection_counts == [0]
