@@ -98,6 +98,8 @@ async def apply_action(
         opportunity.approved_at = opportunity.approved_at or opportunity.updated_at
         await publish_content(session, opportunity=opportunity)
     elif action == Action.ARCHIVE_FAKE:
+        # A poster can show a contact too. The daily job deletes an image that nothing uses.
+        opportunity.image_id = None
         await remove_content(session, opportunity_id=opportunity.id)
     elif opportunity.approved_at is not None:
         await set_availability(

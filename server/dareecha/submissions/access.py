@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dareecha.auth.models import User
 from dareecha.errors import FieldError, ForbiddenError, NotFoundError
 from dareecha.images.service import require_own_image
-from dareecha.opportunities.enums import ArchiveReason
 from dareecha.opportunities.models import Opportunity
 from dareecha.opportunities.transitions import lock_opportunity
 from dareecha.organizations.models import Organization, OrganizationMember, OrganizationStatus
@@ -77,7 +76,6 @@ async def require_usable_image(session: AsyncSession, *, user: User, image_id: U
         return
     is_reusable = exists().where(
         Opportunity.image_id == image_id,
-        Opportunity.archive_reason.is_distinct_from(ArchiveReason.FAKE),
         build_readable_condition(user),
     )
     if not await session.scalar(select(is_reusable)):
