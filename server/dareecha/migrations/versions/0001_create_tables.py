@@ -411,6 +411,11 @@ def upgrade() -> None:
         ),
         sa.Column("reject_reason", sa.Text(), nullable=True),
         sa.Column(
+            "reject_code",
+            sa.Enum("deadline_passed", name="rejectcode", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
             "archive_reason",
             sa.Enum("expired", "fake", name="archivereason", native_enum=False, length=40),
             nullable=True,
@@ -471,6 +476,9 @@ def upgrade() -> None:
         ),
         sa.CheckConstraint(
             "mode IN ('online', 'onsite', 'hybrid')", name=op.f("ck_opportunities_mode")
+        ),
+        sa.CheckConstraint(
+            "reject_code IN ('deadline_passed')", name=op.f("ck_opportunities_reject_code")
         ),
         sa.CheckConstraint(
             "status <> 'live' OR approved_at IS NOT NULL",
