@@ -411,8 +411,8 @@ def upgrade() -> None:
         ),
         sa.Column("reject_reason", sa.Text(), nullable=True),
         sa.Column(
-            "reject_code",
-            sa.Enum("deadline_passed", name="rejectcode", native_enum=False, length=40),
+            "reject_reason_code",
+            sa.Enum("expired_in_queue", name="rejectreasoncode", native_enum=False, length=40),
             nullable=True,
         ),
         sa.Column(
@@ -478,7 +478,8 @@ def upgrade() -> None:
             "mode IN ('online', 'onsite', 'hybrid')", name=op.f("ck_opportunities_mode")
         ),
         sa.CheckConstraint(
-            "reject_code IN ('deadline_passed')", name=op.f("ck_opportunities_reject_code")
+            "reject_reason_code IN ('expired_in_queue')",
+            name=op.f("ck_opportunities_reject_reason_code"),
         ),
         sa.CheckConstraint(
             "status <> 'live' OR approved_at IS NOT NULL",
