@@ -25,6 +25,12 @@ class OpportunityStatus(StrEnum):
     ARCHIVED = "archived"
 
 
+class RejectReasonCode(StrEnum):
+    """A rejection reason that the app can translate."""
+
+    EXPIRED_IN_QUEUE = "expired_in_queue"
+
+
 class ArchiveReason(StrEnum):
     EXPIRED = "expired"
     FAKE = "fake"

@@ -13,6 +13,7 @@ from dareecha.opportunities.enums import (
     Category,
     Mode,
     OpportunityStatus,
+    RejectReasonCode,
 )
 
 # The predicate of the partial indexes. A query must repeat it to use them.
@@ -53,6 +54,7 @@ class Opportunity(OpportunityContent, Base):
         build_enum_check("category", Category),
         build_enum_check("mode", Mode),
         build_enum_check("status", OpportunityStatus),
+        build_enum_check("reject_reason_code", RejectReasonCode),
         build_enum_check("archive_reason", ArchiveReason),
         CheckConstraint("char_length(title) BETWEEN 5 AND 120", name="title_length"),
         CheckConstraint("char_length(description) BETWEEN 30 AND 5000", name="description_length"),
@@ -76,6 +78,7 @@ class Opportunity(OpportunityContent, Base):
     submitted_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     status: Mapped[OpportunityStatus] = mapped_column(default=OpportunityStatus.PENDING)
     reject_reason: Mapped[str | None]
+    reject_reason_code: Mapped[RejectReasonCode | None]
     archive_reason: Mapped[ArchiveReason | None]
     # Incremented by every transition.
     version: Mapped[int] = mapped_column(default=1)

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.clock import get_current_time
 from dareecha.errors import ConflictError, NotFoundError
-from dareecha.opportunities.enums import ArchiveReason, Availability
+from dareecha.opportunities.enums import ArchiveReason, Availability, RejectReasonCode
 from dareecha.opportunities.enums import OpportunityStatus as Status
 from dareecha.opportunities.models import Opportunity
 from dareecha.opportunities.publication import publish_content, remove_content, set_availability
@@ -80,6 +80,7 @@ async def apply_action(
     opportunity: Opportunity,
     action: Action,
     reject_reason: str | None = None,
+    reject_reason_code: RejectReasonCode | None = None,
 ) -> None:
     """Move a locked opportunity to its next status, or raise ConflictError."""
     if not is_action_allowed(opportunity, action):
@@ -90,6 +91,7 @@ async def apply_action(
     transition = TRANSITIONS[action]
     opportunity.status = transition.target
     opportunity.reject_reason = reject_reason
+    opportunity.reject_reason_code = reject_reason_code
     opportunity.archive_reason = transition.archive_reason
     opportunity.version += 1
     opportunity.updated_at = get_current_time()
