@@ -4,33 +4,30 @@ from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.auth.locks import lock_user
 from dareecha.auth.models import User
-from dareecha.clock import get_pakistan_day_start
-from dareecha.errors import InvalidFieldError, QuotaExceededError
+from dareecha.errors import InvalidFieldError
 from dareecha.images.limits import MAX_DAILY_UPLOAD_COUNT
 from dareecha.images.models import Image
 from dareecha.images.processing import ProcessedImage, process_image
 from dareecha.images.storage import write_image_files
+from dareecha.quotas import require_daily_quota
 
 # One thread, so that a worker holds one decoded image at a time, in one malloc arena.
 _processing_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-processing")
 
 
 async def _require_upload_quota(session: AsyncSession, *, user: User) -> None:
-    upload_count = await session.scalar(
-        select(func.count()).where(
-            Image.uploader_id == user.id, Image.created_at >= get_pakistan_day_start()
-        )
+    await require_daily_quota(
+        session,
+        name="upload",
+        is_own_row=Image.uploader_id == user.id,
+        created_at=Image.created_at,
+        max_row_count=MAX_DAILY_UPLOAD_COUNT,
     )
-    if (upload_count or 0) >= MAX_DAILY_UPLOAD_COUNT:
-        raise QuotaExceededError(
-            f"daily limit of {MAX_DAILY_UPLOAD_COUNT} uploads is reached",
-            code="upload_quota_exceeded",
-        )
 
 
 async def store_image(

@@ -7,8 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.auth.locks import lock_user
 from dareecha.auth.models import User
-from dareecha.clock import get_pakistan_day_start
-from dareecha.errors import ForbiddenError, InvalidFieldError, NotFoundError, QuotaExceededError
+from dareecha.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from dareecha.images.service import require_own_image
 from dareecha.opportunities.publication import refresh_organization
 from dareecha.organizations.models import (
@@ -18,6 +17,7 @@ from dareecha.organizations.models import (
     build_name_key,
 )
 from dareecha.organizations.schemas import OrganizationCreate, OrganizationUpdate
+from dareecha.quotas import require_daily_quota
 from dareecha.response_cache import invalidate_public_responses
 from dareecha.submissions.access import require_posting_permission
 
@@ -52,25 +52,17 @@ async def require_unused_name(
         )
 
 
-async def _require_request_quota(session: AsyncSession, *, user: User) -> None:
-    request_count = await session.scalar(
-        select(func.count()).where(
-            Organization.requested_by == user.id,
-            Organization.created_at >= get_pakistan_day_start(),
-        )
-    )
-    if (request_count or 0) >= MAX_DAILY_REQUEST_COUNT:
-        raise QuotaExceededError(
-            f"daily limit of {MAX_DAILY_REQUEST_COUNT} organization requests is reached",
-            code="organization_quota_exceeded",
-        )
-
-
 async def create_request(session: AsyncSession, *, user: User, body: OrganizationCreate) -> UUID:
     await lock_user(session, user=user)
     require_posting_permission(user)
     await require_unused_name(session, name=body.name)
-    await _require_request_quota(session, user=user)
+    await require_daily_quota(
+        session,
+        name="organization",
+        is_own_row=Organization.requested_by == user.id,
+        created_at=Organization.created_at,
+        max_row_count=MAX_DAILY_REQUEST_COUNT,
+    )
     organization = Organization(**body.model_dump(by_alias=False), requested_by=user.id)
     session.add(organization)
     await session.flush()

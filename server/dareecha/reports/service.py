@@ -1,35 +1,23 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.auth.locks import lock_user
 from dareecha.auth.models import User
-from dareecha.clock import get_current_time, get_pakistan_day_start
-from dareecha.errors import ConflictError, NotFoundError, QuotaExceededError
+from dareecha.clock import get_current_time
+from dareecha.errors import ConflictError, NotFoundError
 from dareecha.moderation.audit import record_action
 from dareecha.moderation.models import ModerationActionType
 from dareecha.opportunities.enums import ArchiveReason
 from dareecha.opportunities.models import PublishedOpportunity
 from dareecha.opportunities.transitions import lock_opportunity
+from dareecha.quotas import require_daily_quota
 from dareecha.reports.models import Report
 from dareecha.reports.schemas import ReportCreate
 
 MAX_DAILY_REPORT_COUNT = 10
-
-
-async def _require_report_quota(session: AsyncSession, *, user: User) -> None:
-    report_count = await session.scalar(
-        select(func.count()).where(
-            Report.user_id == user.id, Report.created_at >= get_pakistan_day_start()
-        )
-    )
-    if (report_count or 0) >= MAX_DAILY_REPORT_COUNT:
-        raise QuotaExceededError(
-            f"daily limit of {MAX_DAILY_REPORT_COUNT} reports is reached",
-            code="report_quota_exceeded",
-        )
 
 
 async def create_report(
@@ -49,7 +37,13 @@ async def create_report(
             f"user {user.id} has already reported opportunity {opportunity_id}",
             code="already_reported",
         )
-    await _require_report_quota(session, user=user)
+    await require_daily_quota(
+        session,
+        name="report",
+        is_own_row=Report.user_id == user.id,
+        created_at=Report.created_at,
+        max_row_count=MAX_DAILY_REPORT_COUNT,
+    )
     report = Report(
         opportunity_id=opportunity_id, user_id=user.id, reason=body.reason, note=body.note
     )

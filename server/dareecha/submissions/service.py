@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.auth.locks import lock_user
 from dareecha.auth.models import User
-from dareecha.clock import get_current_time, get_pakistan_day_start
-from dareecha.errors import ConflictError, InvalidFieldError, QuotaExceededError
+from dareecha.clock import get_current_time
+from dareecha.errors import ConflictError, InvalidFieldError
 from dareecha.opportunities.enums import OpportunityStatus
 from dareecha.opportunities.models import Opportunity
 from dareecha.opportunities.transitions import (
@@ -15,6 +15,7 @@ from dareecha.opportunities.transitions import (
     lock_opportunity,
     require_version,
 )
+from dareecha.quotas import require_daily_quota
 from dareecha.submissions.access import (
     build_organization_error,
     lock_submission,
@@ -38,19 +39,6 @@ def _record_rules_acceptance(user: User, *, is_accepted: bool) -> None:
             message="Accept the posting rules to send your first listing.",
         )
     user.posting_rules_accepted_at = get_current_time()
-
-
-async def _require_submission_quota(session: AsyncSession, *, user: User) -> None:
-    submission_count = await session.scalar(
-        select(func.count()).where(
-            Opportunity.submitted_by == user.id, Opportunity.created_at >= get_pakistan_day_start()
-        )
-    )
-    if (submission_count or 0) >= MAX_DAILY_SUBMISSION_COUNT:
-        raise QuotaExceededError(
-            f"daily limit of {MAX_DAILY_SUBMISSION_COUNT} submissions is reached",
-            code="submission_quota_exceeded",
-        )
 
 
 async def _replace_content(
@@ -98,7 +86,13 @@ async def create_submission(
             await _apply_retry(session, user=user, opportunity_id=existing_id, body=body)
             return existing_id
 
-    await _require_submission_quota(session, user=user)
+    await require_daily_quota(
+        session,
+        name="submission",
+        is_own_row=Opportunity.submitted_by == user.id,
+        created_at=Opportunity.created_at,
+        max_row_count=MAX_DAILY_SUBMISSION_COUNT,
+    )
     await require_membership(session, user=user, organization_id=body.organization_id)
     await require_usable_image(session, user=user, image_id=body.image_id)
     _record_rules_acceptance(user, is_accepted=body.accepts_posting_rules)
