@@ -40,16 +40,12 @@ async def delete_unused_images(session: AsyncSession) -> Sequence[UUID]:
 
 
 async def delete_old_notifications(session: AsyncSession) -> None:
-    await session.execute(
-        delete(Notification).where(
-            Notification.created_at < get_current_time() - NOTIFICATION_RETENTION
-        )
-    )
+    is_old = Notification.created_at < get_current_time() - NOTIFICATION_RETENTION
+    old_ids = select(Notification.id).where(is_old).with_for_update(skip_locked=True)
+    await session.execute(delete(Notification).where(is_old, Notification.id.in_(old_ids)))
 
 
 async def delete_idle_sessions(session: AsyncSession) -> None:
-    await session.execute(
-        delete(UserSession).where(
-            UserSession.last_used_at < get_current_time() - SESSION_IDLE_TIMEOUT
-        )
-    )
+    is_idle = UserSession.last_used_at < get_current_time() - SESSION_IDLE_TIMEOUT
+    idle_ids = select(UserSession.id).where(is_idle).with_for_update(skip_locked=True)
+    await session.execute(delete(UserSession).where(UserSession.id.in_(idle_ids)))

@@ -33,7 +33,10 @@ async def add_member(
     organization = await lock_organization(
         session, organization_id=organization_id, statuses=ACCEPTED_STATUSES
     )
-    user = await session.scalar(select_user_by_handle(body.handle))
+    user = await session.scalar(
+        # The lock skips an account that is being deleted, which would violate the foreign key.
+        select_user_by_handle(body.handle).with_for_update(read=True, key_share=True, of=User)
+    )
     if user is None:
         raise InvalidFieldError(
             field="handle", code="unknown_handle", message="No account has this handle."
