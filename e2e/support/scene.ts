@@ -4,13 +4,13 @@ import path from 'node:path';
 import { rootDirectory } from '../../dev/stack/paths';
 import type { Language } from './createTranslator';
 import { test } from './fixtures';
+import { waitForStableLayout } from './waitForStableLayout';
 
 /** Writes `screenshots/<variant>/<name>.png` for each variant of the project's language. */
 export type Capture = (name: string) => Promise<void>;
 
 const defaultViewport = { width: 390, height: 844 };
 const viewports = [defaultViewport, { width: 320, height: 568 }];
-const transitionDurationMs = 400;
 
 const themesByLanguage = {
   en: [
@@ -20,23 +20,13 @@ const themesByLanguage = {
   ur: [{ label: 'urdu', colorScheme: 'light' }],
 } as const;
 
-async function waitForPaint(page: Page): Promise<void> {
-  await page.waitForTimeout(transitionDurationMs);
-  await page.evaluate(async () => {
-    await document.fonts.ready;
-    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  });
-}
-
 /** Resizes and recolours the live page, so that a scene loads the app once per language. */
 async function captureVariants(page: Page, language: Language, name: string): Promise<void> {
   for (const viewport of viewports) {
-    // A component that the resize mounts could miss a change of scheme right after it.
-    await page.emulateMedia({ colorScheme: 'light' });
     await page.setViewportSize(viewport);
     for (const { label, colorScheme } of themesByLanguage[language]) {
       await page.emulateMedia({ colorScheme });
-      await waitForPaint(page);
+      await waitForStableLayout(page);
       const variant = `${label}-${viewport.width}`;
       await page.screenshot({
         path: path.join(rootDirectory, 'screenshots', variant, `${name}.png`),
@@ -45,6 +35,7 @@ async function captureVariants(page: Page, language: Language, name: string): Pr
   }
   await page.setViewportSize(defaultViewport);
   await page.emulateMedia({ colorScheme: 'light' });
+  await waitForStableLayout(page);
 }
 
 export const scene = test.extend<{ capture: Capture }>({
