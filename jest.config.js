@@ -1,14 +1,14 @@
 // UTC-5 is ten hours behind Pakistan, so a date that passes through local time shifts visibly.
 process.env.TZ = 'America/Lima';
 
-const platforms = ['ios', 'android'];
-
-function createProject(platform, overrides) {
+function createProject(platform) {
   // Jest accepts `watchPlugins` only at the top level of its configuration.
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [, { caller }] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
+    displayName: platform,
+    testMatch: ['**/*.test.{ts,tsx}'],
     transform: {
       // The app's own source goes through React Compiler, as it does in a release.
       '^(?!.*(/node_modules/|\\.test\\.)).*/src/.*\\.tsx?$': [
@@ -38,23 +38,16 @@ function createProject(platform, overrides) {
       '<rootDir>/tests/setup/mockModules.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/tests/setup/configureTests.ts'],
-    ...overrides,
   };
 }
 
 module.exports = {
   testTimeout: 120_000,
-  projects: platforms.flatMap((platform) => [
-    createProject(platform, {
-      displayName: platform,
-      testMatch: ['**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['<rootDir>/tests/acceptance/'],
-    }),
-    createProject(platform, {
-      displayName: `acceptance-${platform}`,
-      testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
-      globalSetup: '<rootDir>/tests/acceptance/support/globalSetup.js',
-      globalTeardown: '<rootDir>/tests/acceptance/support/globalTeardown.js',
-    }),
-  ]),
+  // The default leaves one core free, which on two cores means a single worker.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
+  globalSetup: '<rootDir>/tests/acceptance/support/globalSetup.js',
+  globalTeardown: '<rootDir>/tests/acceptance/support/globalTeardown.js',
+  // Each project transforms React Native for a cache of its own, so there is one per platform.
+  projects: ['ios', 'android'].map(createProject),
 };

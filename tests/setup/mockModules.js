@@ -11,6 +11,12 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 
+// Metro resolves this subpath to the source. Jest picks the compiled build, in which the worklets
+// plugin does not recognize the gesture callbacks.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -4,6 +4,7 @@ import axios, { AxiosError } from 'axios';
 import { createAxiosAdapter } from '@dev/fakeServer/createAxiosAdapter';
 import { createFakeServer } from '@dev/fakeServer/createFakeServer';
 import { createNotificationRoutes } from '@dev/fakeServer/notificationRoutes';
+import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
 import { createSavedItemRoutes } from '@dev/fakeServer/savedItemRoutes';
 import { setNetInfoConnected } from '@tests/setup/netInfoMock';
 
@@ -14,7 +15,11 @@ const httpAdapter = axios.getAdapter('http');
 
 /** Serves what the app requests on every signed-in launch. */
 function createDefaultServer() {
-  return createFakeServer([...createNotificationRoutes(), ...createSavedItemRoutes()]);
+  return createFakeServer([
+    ...createNotificationRoutes(),
+    ...createProfileRoutes(),
+    ...createSavedItemRoutes(),
+  ]);
 }
 
 let fakeServer = createDefaultServer();

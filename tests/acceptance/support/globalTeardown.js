@@ -1,3 +1,3 @@
 module.exports = async function stopSharedBackend() {
-  await globalThis.backend.stop();
+  await globalThis.backend?.stop();
 };
