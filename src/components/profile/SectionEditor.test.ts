@@ -47,6 +47,18 @@ test('saving a section keeps an edit made on another phone', async () => {
   });
 });
 
+test('a tag that is still in the input is saved with the other interests', async () => {
+  const interests = ['scholarship', 'design'];
+  const { server } = await openField('interests', { profile: buildProfile({ interests }) });
+  await fillField('Subjects and skills', 'job');
+  await fillField('Subjects and skills', 'job fairs');
+
+  await pressButton('Save');
+
+  await screen.findByText(SAVED_MESSAGE);
+  expect(listProfileSaves(server)[0].body.interests).toEqual([...interests, 'job fairs']);
+});
+
 test('a change of visibility is saved after the PIN is entered', async () => {
   await openField('visibility', { routes: [protectedSaveRoute] });
   fireEvent.press(await screen.findByRole('switch', { name: 'City' }));

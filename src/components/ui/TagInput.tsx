@@ -18,7 +18,10 @@ export interface TagInputProps extends FieldProps {
   placeholder?: string;
 }
 
-/** Adds the typed text as a tag on a comma, on the return key, on the add button and on blur. */
+/**
+ * The typed text becomes a chip on a comma, on the return key, on the add button and on blur. It is
+ * part of `value` before that, because pressing a form's submit button does not blur the input.
+ */
 export function TagInput({
   value,
   onChange,
@@ -30,27 +33,24 @@ export function TagInput({
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [limitError, setLimitError] = useState<string>();
+  const [typedTag, setTypedTag] = useState<string>();
+  const chipTags = value.filter((tag) => tag !== typedTag);
 
-  function addTags(input: string): void {
-    const tags = appendTags(value, input);
-    if (tags.length > maxTagCount) {
-      setLimitError(t('field.tagLimit', { limit: maxTagCount }));
-    } else if (tags.some((tag) => Array.from(tag).length > maxTagLength)) {
-      setLimitError(t('field.tagTooLong', { limit: maxTagLength }));
-    } else {
-      setText('');
-      if (tags.length > value.length) {
-        onChange(tags);
-      }
-    }
+  function getLimitError(tags: string[]): string | undefined {
+    if (tags.length > maxTagCount) return t('field.tagLimit', { limit: maxTagCount });
+    const isTooLong = tags.some((tag) => Array.from(tag).length > maxTagLength);
+    return isTooLong ? t('field.tagTooLong', { limit: maxTagLength }) : undefined;
   }
 
-  function handleChangeText(input: string): void {
-    setText(input);
-    setLimitError(undefined);
-    if (TAG_SEPARATOR.test(input)) {
-      addTags(input);
-    }
+  function updateTags(input: string, isComplete: boolean): void {
+    const tags = appendTags(chipTags, input);
+    const nextLimitError = getLimitError(tags);
+    const nextValue = nextLimitError ? chipTags : tags;
+    const isCleared = isComplete && !nextLimitError;
+    setLimitError(nextLimitError);
+    setText(isCleared ? '' : input);
+    setTypedTag(isCleared ? undefined : nextValue[chipTags.length]);
+    if (nextValue.join() !== value.join()) onChange(nextValue);
   }
 
   function removeTag(removedTag: string): void {
@@ -67,22 +67,22 @@ export function TagInput({
         autoCapitalize="none"
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={handleChangeText}
-        onSubmitEditing={() => addTags(text)}
-        onBlur={() => addTags(text)}
+        onChangeText={(input) => updateTags(input, TAG_SEPARATOR.test(input))}
+        onSubmitEditing={() => updateTags(text, true)}
+        onBlur={() => updateTags(text, true)}
         trailing={
           <IconButton
             icon="add"
             color="accent"
             label={t('actions.add')}
-            onPress={() => addTags(text)}
+            onPress={() => updateTags(text, true)}
             style={styles.add}
           />
         }
       />
-      {value.length > 0 && (
+      {chipTags.length > 0 && (
         <View style={styles.tags}>
-          {value.map((tag) => (
+          {chipTags.map((tag) => (
             <Chip
               key={tag}
               label={tag}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { EducationEntry, MyProfile, ProfileInput } from '@/api/generated';
 import { EducationLevelSchema, GenderSchema } from '@/api/generated/schemas.gen';
+import { isCategory } from '@/constants/opportunities';
 import { cleanHandle } from '@/utils/handles';
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
 import {
@@ -32,7 +33,9 @@ export const formValuesSchema = z.object({
   city: z.string(),
   domicileDistrict: z.string().nullable(),
   education: z.array(educationValuesSchema),
+  /** The categories. The API's `interests` holds these and `tags` in one list. */
   interests: z.array(z.string()),
+  tags: z.array(z.string()),
   phone: z.object({ country: z.string(), nationalNumber: z.string() }),
   socials: z.array(z.object({ url: z.string() })),
   visibility: z.record(z.enum(VISIBILITY_FIELDS), z.boolean()),
@@ -58,6 +61,7 @@ export const EMPTY_FORM_VALUES: ProfileFormValues = {
   domicileDistrict: null,
   education: [],
   interests: [],
+  tags: [],
   phone: { country: DEFAULT_PHONE_COUNTRY, nationalNumber: '' },
   socials: [],
   visibility: {
@@ -86,6 +90,8 @@ export function toFormValues(profile: MyProfile): ProfileFormValues {
       startYear: String(entry.startYear),
       endYear: String(entry.endYear ?? ''),
     })),
+    interests: profile.interests.filter(isCategory),
+    tags: profile.interests.filter((interest) => !isCategory(interest)),
     phone: splitPhoneNumber(profile.phone ?? ''),
   });
 }
@@ -97,11 +103,15 @@ function toEducationEntries({ level, ...entry }: EducationValues): EducationEntr
 }
 
 /** Expects `values` that have passed the rules of every section. */
-export function toProfileInput(values: ProfileFormValues): ProfileInput & ProfileDetails {
+export function toProfileInput({
+  tags,
+  ...values
+}: ProfileFormValues): ProfileInput & ProfileDetails {
   return {
     ...values,
     handle: cleanHandle(values.handle),
     education: values.education.flatMap(toEducationEntries),
+    interests: [...values.interests, ...tags],
     phone: normalizePhoneNumber(values.phone.nationalNumber, values.phone.country),
     socials: values.socials.map(({ url }) => ({
       platform: findPlatformName(url)?.toLowerCase() ?? 'website',
