@@ -6,7 +6,7 @@ import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { useAndroidBack } from '@/hooks/navigation/useAndroidBack';
 import { buildProfile } from '@tests/factories/profile';
 import { enterPin } from '@tests/support/enterPin';
-import { goOffline } from '@tests/support/network';
+import { failRequests, goOffline } from '@tests/support/network';
 import {
   completeRequiredSteps,
   continueToStep,
@@ -140,4 +140,16 @@ test('finishing leaves neither the PIN nor the draft in storage', async () => {
   await screen.findByRole('heading', { name: 'Step 8 of 8' });
 
   expect(await readStorage()).not.toMatch(/987654|draft:onboarding/);
+});
+
+test('My ID shows the card although every profile request fails after the PIN is set', async () => {
+  await renderProfileApp({ url: '/onboarding', profile: buildProfile({ completedStep: 6 }) });
+  await enterPin('0042');
+  await screen.findByText('Enter it again');
+  failRequests((url) => url.pathname === '/me/profile');
+  await enterPin('0042');
+
+  await pressButton('Open My ID');
+
+  expect(await screen.findByRole('button', { name: 'Copy link' })).toBeOnTheScreen();
 });

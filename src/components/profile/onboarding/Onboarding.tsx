@@ -1,9 +1,15 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui';
 import { useDraft } from '@/hooks/data/useDraft';
-import { isProfileComplete, useMyProfile } from '@/hooks/profile/useMyProfile';
+import {
+  FINAL_STEP,
+  isProfileComplete,
+  storeMyProfile,
+  useMyProfile,
+} from '@/hooks/profile/useMyProfile';
+import { useUserId } from '@/stores/session';
 
 import { ProfileFallbackScreen } from '../ProfileFallbackScreen';
 import { DoneStep } from './DoneStep';
@@ -14,17 +20,17 @@ export function Onboarding(): ReactElement {
   const { t } = useTranslation('onboarding');
   const query = useMyProfile();
   const draft = useDraft(DRAFT_NAME, draftSchema);
-  const [isPinSet, setIsPinSet] = useState(false);
-  const isDone = isPinSet || isProfileComplete(query.data);
+  const userId = useUserId();
+  const isDone = isProfileComplete(query.data);
 
   const clearDraft = useEffectEvent(draft.clearDraft);
   useEffect(() => {
     if (isDone) void clearDraft();
   }, [isDone]);
 
+  // Setting the PIN completed the profile on the server, so no further request is needed.
   function handlePinSet(): void {
-    setIsPinSet(true);
-    void query.refetch();
+    if (query.data) void storeMyProfile(userId, { ...query.data, completedStep: FINAL_STEP });
   }
 
   if (query.data === undefined) {
