@@ -52,6 +52,6 @@ test('a new user completes the 8 steps and gets an ID whose link opens the publi
 
   expect(await screen.findByRole('heading', { name: 'Public ID' })).toBeOnTheScreen();
   expect(await screen.findByText('Sample User')).toBeOnTheScreen();
-  expect(screen.getByText(/Bachelor's.+Since 2023/)).toBeOnTheScreen();
+  expect(screen.getByText(/Bachelor's\s+Since 2023/)).toBeOnTheScreen();
   expect(screen.getByText(/\+92 300 0000000/)).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { PublicProfile } from '@/api/generated';
-import { Avatar, DiamondPattern, Logo, Text } from '@/components/ui';
+import { Avatar, DiamondPattern, Icon, Logo, Text } from '@/components/ui';
 import { brandColors, radius, spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/language/useLanguage';
 import { formatHandle } from '@/utils/handles';
@@ -29,9 +29,6 @@ export function IdCardFrame({ profile, children }: IdCardFrameProps): ReactEleme
   const gradientId = useId().replace(/\W/g, '');
   const { displayName, handle, city } = profile;
   const isHeadingLong = (displayName ?? handle).length > MAX_LARGE_HEADING_LENGTH;
-  const subtitle = [displayName && formatHandle(handle), city && getCityName(city, language)]
-    .filter(Boolean)
-    .join(' · ');
 
   return (
     <View testID="id-card" style={styles.card}>
@@ -60,11 +57,21 @@ export function IdCardFrame({ profile, children }: IdCardFrameProps): ReactEleme
             >
               {displayName ?? formatHandle(handle)}
             </Text>
-            {subtitle ? (
-              <Text variant="label" weight="regular" tint={brandColors.white}>
-                {subtitle}
-              </Text>
-            ) : null}
+            <View style={styles.subtitle}>
+              {displayName && (
+                <Text variant="label" weight="regular" tint={brandColors.white}>
+                  {formatHandle(handle)}
+                </Text>
+              )}
+              {city && (
+                <View style={styles.city}>
+                  <Icon name="place" size={14} tint={brandColors.white} />
+                  <Text variant="label" weight="regular" tint={brandColors.white}>
+                    {getCityName(city, language)}
+                  </Text>
+                </View>
+              )}
+            </View>
           </View>
           {!isWindowNarrow && <Logo size={34} />}
         </View>
@@ -86,6 +93,8 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.lg },
   owner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   names: { flex: 1 },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  city: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footerShade: {
     ...StyleSheet.absoluteFillObject,

@@ -5,7 +5,7 @@ import { formatDate } from '@/utils/dateFormat';
 import { formatHandle } from '@/utils/handles';
 import { getCityName, getDistrictName } from '@/utils/locations';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
-import { isolateLeftToRight } from '@/utils/textDirection';
+import { isolateLeftToRight, isolateText } from '@/utils/textDirection';
 
 export type DetailField = keyof VisibilityOutput | 'handle' | 'domicileDistrict';
 
@@ -31,11 +31,9 @@ export function formatEducationSummary(entry: EducationEntry): string {
     endYear === null
       ? i18n.t('profile:education.since', { year: startYear })
       : isolateLeftToRight(`${startYear}–${endYear}`);
-  // First-strong isolates keep an English subject and Urdu years from being interleaved.
-  return [i18n.t(`profile:educationLevels.${level}`), field, years]
-    .filter(Boolean)
-    .map((part) => `\u2068${part}\u2069`)
-    .join(' · ');
+  const levelName = i18n.t(`profile:educationLevels.${level}`);
+  const course = field ? `${levelName} · ${isolateText(field)}` : levelName;
+  return `${course}\n${years}`;
 }
 
 function formatCount(field: 'education' | 'interests' | 'socials', count = 0): string | null {

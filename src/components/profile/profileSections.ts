@@ -16,7 +16,7 @@ export const PROFILE_SECTIONS = [
 
 export type ProfileSection = (typeof PROFILE_SECTIONS)[number];
 
-export const FIELD_SECTIONS: Record<ProfileField, ProfileSection> = {
+const FIELD_SECTIONS: Record<ProfileField, ProfileSection> = {
   displayName: 'identity',
   handle: 'identity',
   dob: 'personal',

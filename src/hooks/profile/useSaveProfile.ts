@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/ApiError';
 import { saveMyProfile, type MyProfile, type ProfileInput } from '@/api/generated';
-import { requestPinToken } from '@/stores/pinPrompt';
+import { requestPinToken, type PinPurpose } from '@/stores/pinPrompt';
 import { useUserId } from '@/stores/session';
 
 import { fetchMyProfile, storeMyProfile } from './useMyProfile';
@@ -10,7 +10,7 @@ import { fetchMyProfile, storeMyProfile } from './useMyProfile';
 interface ProfileSave {
   /** Receives the server's current values, so that an edit made on another phone is kept. */
   buildInput: (storedInput: ProfileInput | null) => ProfileInput;
-  pinPurpose: Parameters<typeof requestPinToken>[0];
+  pinPurpose: PinPurpose;
 }
 
 function toProfileInput(profile: MyProfile): ProfileInput {
