@@ -412,7 +412,18 @@ def upgrade() -> None:
         sa.Column("reject_reason", sa.Text(), nullable=True),
         sa.Column(
             "reject_reason_code",
-            sa.Enum("expired_in_queue", name="rejectreasoncode", native_enum=False, length=40),
+            sa.Enum(
+                "personal_payment",
+                "unverified",
+                "duplicate",
+                "incomplete",
+                "broken_link",
+                "already_closed",
+                "expired_in_queue",
+                name="rejectreasoncode",
+                native_enum=False,
+                length=40,
+            ),
             nullable=True,
         ),
         sa.Column(
@@ -478,7 +489,7 @@ def upgrade() -> None:
             "mode IN ('online', 'onsite', 'hybrid')", name=op.f("ck_opportunities_mode")
         ),
         sa.CheckConstraint(
-            "reject_reason_code IN ('expired_in_queue')",
+            "reject_reason_code IN ('personal_payment', 'unverified', 'duplicate', 'incomplete', 'broken_link', 'already_closed', 'expired_in_queue')",
             name=op.f("ck_opportunities_reject_reason_code"),
         ),
         sa.CheckConstraint(
