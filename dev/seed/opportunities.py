@@ -1,4 +1,5 @@
 from dareecha.flags.link_key import build_link_key
+from dareecha.moderation.models import ModerationAction, ModerationActionType
 from dareecha.opportunities.criteria import EligibilityCriteriaInput
 from dareecha.opportunities.enums import Category, Mode, OpportunityStatus
 from dareecha.opportunities.models import CONTENT_FIELD_NAMES, Opportunity
@@ -14,6 +15,11 @@ ACTIONS_BY_STATUS: dict[OpportunityStatus, list[Action]] = {
     OpportunityStatus.REJECTED: [Action.REJECT],
     OpportunityStatus.WITHDRAWN: [Action.WITHDRAW],
     OpportunityStatus.ARCHIVED: [Action.APPROVE, Action.ARCHIVE_EXPIRED],
+}
+
+HISTORY_TYPES = {
+    Action.APPROVE: ModerationActionType.APPROVE_OPPORTUNITY,
+    Action.REJECT: ModerationActionType.REJECT_OPPORTUNITY,
 }
 
 POSTER_COLORS = {
@@ -88,6 +94,20 @@ async def _insert_opportunity(context: SeedContext, record: OpportunityRecord) -
     return opportunity
 
 
+def _record_decision(context: SeedContext, opportunity: Opportunity, action: Action) -> None:
+    context.session.add(
+        ModerationAction(
+            moderator_id=context.users_by_subject["moderator"].id,
+            type=HISTORY_TYPES[action],
+            target_id=opportunity.id,
+            target_name=opportunity.title,
+            affected_user_id=opportunity.submitted_by,
+            reason=opportunity.reject_reason,
+            created_at=opportunity.created_at,
+        )
+    )
+
+
 async def _seed_opportunity(context: SeedContext, record: OpportunityRecord) -> None:
     opportunity = await _insert_opportunity(context, record)
     context.opportunities_by_title[record.title] = opportunity
@@ -98,6 +118,8 @@ async def _seed_opportunity(context: SeedContext, record: OpportunityRecord) -> 
             action=action,
             reject_reason=record.reject_reason,
         )
+        if action in HISTORY_TYPES:
+            _record_decision(context, opportunity, action)
     if record.pending_edit:
         await apply_action(context.session, opportunity=opportunity, action=Action.EDIT)
         opportunity.benefits = record.pending_edit.benefits

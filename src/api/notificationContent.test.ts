@@ -63,3 +63,15 @@ test.each([
 
   expect(getTextDirection(body)).toBe(expected);
 });
+
+test.each([
+  ['duplicate', '“A”: This opportunity is already on Dareecha.'],
+  ['unknown_code', '“A”: As sent'],
+])('a rejection with the reason code %s reads %s', (reasonCode, expectedBody) => {
+  const notification = buildNotification({
+    event: 'submission_rejected',
+    parameters: { title: 'A', reason: 'As sent', reasonCode },
+  });
+
+  expect(translateNotification(notification, 'en').body).toBe(expectedBody);
+});

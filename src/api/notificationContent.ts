@@ -4,6 +4,7 @@ import { formatDate } from '@/utils/dateFormat';
 import { getTextDirection, isolateText } from '@/utils/textDirection';
 
 import type { NotificationItem } from './generated';
+import { translateRejectReason } from './translateRejectReason';
 
 export const NOTIFICATIONS_PATH = '/notifications';
 
@@ -31,7 +32,11 @@ export function translateNotification(
   const replace = Object.fromEntries(
     Object.entries(parameters).map(([name, value]) => [
       name,
-      formatParameter(name, value, language),
+      formatParameter(
+        name,
+        name === 'reason' ? translateRejectReason(value, parameters.reasonCode, language) : value,
+        language,
+      ),
     ]),
   );
   return {

@@ -1,4 +1,9 @@
-import type { ModeratedOrganization, OpportunityReview, ReportGroup } from '@/api/generated';
+import type {
+  HistoryEntry,
+  ModeratedOrganization,
+  OpportunityReview,
+  ReportGroup,
+} from '@/api/generated';
 
 import { buildSubmission } from './submission';
 
@@ -15,6 +20,7 @@ export function buildReview(overrides: Partial<OpportunityReview> = {}): Opportu
       fakeCount: 0,
     },
     isSubmitterFormerMember: false,
+    previousRejectReason: null,
     flags: [],
     changes: [],
     ...overrides,
@@ -50,6 +56,20 @@ export function buildModeratedOrganization(
     declineReason: null,
     requester: null,
     members: [],
+    createdAt: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+export function buildHistoryEntry(overrides: Partial<HistoryEntry> = {}): HistoryEntry {
+  return {
+    id: 'entry-1',
+    type: 'approve_opportunity',
+    moderator: { id: 'user-1', handle: 'moderator' },
+    affectedUser: null,
+    targetId: 'opportunity-1',
+    targetName: 'Field Officer',
+    reason: null,
     createdAt: new Date().toISOString(),
     ...overrides,
   };

@@ -27,6 +27,7 @@ export function buildSubmission(overrides: Partial<Submission> = {}): Submission
     thumbnailUrl: null,
     status: 'pending',
     rejectReason: null,
+    rejectReasonCode: null,
     archiveReason: null,
     version: 1,
     createdAt: new Date().toISOString(),

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.clock import get_current_time, get_pakistan_date
 from dareecha.moderation.decisions import apply_rejection
-from dareecha.opportunities.enums import OpportunityStatus
+from dareecha.opportunities.enums import OpportunityStatus, RejectReasonCode
 from dareecha.opportunities.models import Opportunity
 from dareecha.opportunities.publication import set_availability
 from dareecha.opportunities.transitions import TRANSITIONS, Action
@@ -47,5 +47,10 @@ async def reject_expired_submissions(session: AsyncSession) -> int:
     )
     opportunities = result.all()
     for opportunity in opportunities:
-        await apply_rejection(session, opportunity=opportunity, reason=EXPIRED_REJECT_REASON)
+        await apply_rejection(
+            session,
+            opportunity=opportunity,
+            reason=EXPIRED_REJECT_REASON,
+            reason_code=RejectReasonCode.EXPIRED_IN_QUEUE,
+        )
     return len(opportunities)

@@ -14,10 +14,11 @@ from dareecha.moderation.alerts import (
     notify_removal,
 )
 from dareecha.moderation.audit import record_action
+from dareecha.moderation.inputs import OpportunityRejection
 from dareecha.moderation.models import ModerationAction, ModerationActionType
 from dareecha.notifications.delivery import notify_user
 from dareecha.notifications.enums import NotificationEvent
-from dareecha.opportunities.enums import ArchiveReason, OpportunityStatus
+from dareecha.opportunities.enums import ArchiveReason, OpportunityStatus, RejectReasonCode
 from dareecha.opportunities.models import Opportunity, PublishedOpportunity
 from dareecha.opportunities.transitions import (
     Action,
@@ -86,25 +87,42 @@ async def approve_opportunity(
     return opportunity
 
 
-async def apply_rejection(session: AsyncSession, *, opportunity: Opportunity, reason: str) -> None:
+async def apply_rejection(
+    session: AsyncSession,
+    *,
+    opportunity: Opportunity,
+    reason: str,
+    reason_code: RejectReasonCode | None,
+) -> None:
     """Reject a locked opportunity and notify its submitter."""
-    await apply_action(session, opportunity=opportunity, action=Action.REJECT, reject_reason=reason)
+    await apply_action(
+        session,
+        opportunity=opportunity,
+        action=Action.REJECT,
+        reject_reason=reason,
+        reject_reason_code=reason_code,
+    )
+    parameters = {"title": opportunity.title, "reason": reason}
+    if reason_code:
+        parameters["reasonCode"] = reason_code.value
     await notify_user(
         session,
         user_id=opportunity.submitted_by,
         event=NotificationEvent.SUBMISSION_REJECTED,
-        parameters={"title": opportunity.title, "reason": reason},
+        parameters=parameters,
         target_id=opportunity.id,
     )
 
 
 async def reject_opportunity(
-    session: AsyncSession, *, moderator: User, opportunity_id: UUID, version: int, reason: str
+    session: AsyncSession, *, moderator: User, opportunity_id: UUID, body: OpportunityRejection
 ) -> Opportunity:
     opportunity = await _lock_pending_version(
-        session, opportunity_id=opportunity_id, version=version
+        session, opportunity_id=opportunity_id, version=body.version
     )
-    await apply_rejection(session, opportunity=opportunity, reason=reason)
+    await apply_rejection(
+        session, opportunity=opportunity, reason=body.reason, reason_code=body.reason_code
+    )
     record_action(
         session,
         moderator=moderator,
@@ -112,7 +130,7 @@ async def reject_opportunity(
         target_id=opportunity_id,
         target_name=opportunity.title,
         affected_user_id=opportunity.submitted_by,
-        reason=reason,
+        reason=body.reason,
     )
     return opportunity
 

@@ -5,7 +5,7 @@ from typing import Annotated
 from pydantic import Field
 
 from dareecha.fields import Version
-from dareecha.opportunities.enums import ArchiveReason
+from dareecha.opportunities.enums import ArchiveReason, RejectReasonCode
 from dareecha.pagination import CursorTime
 from dareecha.schemas import RequestModel
 
@@ -21,7 +21,10 @@ class OpportunityApproval(RequestModel):
 
 
 class OpportunityRejection(OpportunityApproval):
+    """`reasonCode` is set when `reason` is the unedited text of a standard reason."""
+
     reason: Reason
+    reason_code: RejectReasonCode | None = None
 
 
 class OpportunityArchival(RequestModel):

@@ -11,6 +11,7 @@ from dareecha.errors import NotFoundError
 from dareecha.fields import CalendarDate
 from dareecha.flags.service import list_flags
 from dareecha.moderation.changes import list_changes
+from dareecha.moderation.models import ModerationAction, ModerationActionType
 from dareecha.moderation.schemas import OpportunityReview
 from dareecha.moderation.submitters import list_submitter_records
 from dareecha.opportunities.enums import ArchiveReason, OpportunityStatus
@@ -38,6 +39,20 @@ _IS_SUBMITTER_FORMER_MEMBER = and_(
         OrganizationMember.user_id == Opportunity.submitted_by,
     ),
 )
+# A resubmission clears reject_reason, so it is read from the history. An approval has no reason.
+_LAST_DECISION_REASON = (
+    select(ModerationAction.reason)
+    .where(
+        ModerationAction.affected_user_id == Opportunity.submitted_by,
+        ModerationAction.target_id == Opportunity.id,
+        ModerationAction.type.in_(
+            [ModerationActionType.APPROVE_OPPORTUNITY, ModerationActionType.REJECT_OPPORTUNITY]
+        ),
+    )
+    .order_by(ModerationAction.created_at.desc())
+    .limit(1)
+    .label("previous_reject_reason")
+)
 
 
 async def _load_reviews(
@@ -48,8 +63,9 @@ async def _load_reviews(
         statement.add_columns(
             Organization,
             PublishedOpportunity,
-            previous_organization.name,
-            _IS_SUBMITTER_FORMER_MEMBER,
+            previous_organization.name.label("previous_organization_name"),
+            _IS_SUBMITTER_FORMER_MEMBER.label("is_submitter_former_member"),
+            _LAST_DECISION_REASON,
         )
         .outerjoin_from(Opportunity, Organization)
         .outerjoin_from(Opportunity, PublishedOpportunity)
@@ -63,23 +79,30 @@ async def _load_reviews(
     )
 
     reviews = []
-    for opportunity, organization, record, previous_organization_name, is_former_member in rows:
+    for row in rows:
+        opportunity, organization, record = row[:3]
         review = OpportunityReview(
             **dict(build_working_copy(opportunity, organization=organization, base_url=base_url)),
             submitter=submitters.get(opportunity.submitted_by),
-            is_submitter_former_member=is_former_member,
+            is_submitter_former_member=row.is_submitter_former_member,
+            previous_reject_reason=row.previous_reject_reason,
             flags=flags[opportunity.id],
             changes=[],
         )
         if opportunity.archive_reason == ArchiveReason.FAKE:
             review = review.model_copy(
                 update=build_redacted_fields(opportunity)
-                | {"image_url": None, "thumbnail_url": None, "flags": []}
+                | {
+                    "image_url": None,
+                    "thumbnail_url": None,
+                    "flags": [],
+                    "previous_reject_reason": None,
+                }
             )
         elif record is not None:
             review.changes = list_changes(
                 previous=record,
-                previous_organization_name=previous_organization_name,
+                previous_organization_name=row.previous_organization_name,
                 current=opportunity,
                 current_organization_name=organization.name if organization else None,
             )

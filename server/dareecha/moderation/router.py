@@ -76,11 +76,7 @@ async def reject_opportunity(
     body: OpportunityRejection,
 ) -> OpportunityDecision:
     opportunity = await decisions.reject_opportunity(
-        session,
-        moderator=moderator,
-        opportunity_id=opportunity_id,
-        version=body.version,
-        reason=body.reason,
+        session, moderator=moderator, opportunity_id=opportunity_id, body=body
     )
     return OpportunityDecision.model_validate(opportunity)
 

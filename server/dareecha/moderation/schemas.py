@@ -56,10 +56,14 @@ class ContentChange(ApiModel):
 
 
 class OpportunityReview(WorkingCopy):
-    """`submitter` is null for a deleted account. `changes` compares with the approved content."""
+    """`submitter` is null for a deleted account. `changes` compares with the approved content.
+
+    `previousRejectReason` is set when a moderator's last decision was a rejection.
+    """
 
     submitter: SubmitterRecord | None
     is_submitter_former_member: bool
+    previous_reject_reason: str | None
     flags: list[Flag]
     changes: list[ContentChange]
 

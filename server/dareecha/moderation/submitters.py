@@ -5,8 +5,9 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.auth.models import User
+from dareecha.moderation.models import ModerationAction, ModerationActionType
 from dareecha.moderation.schemas import SubmitterRecord
-from dareecha.opportunities.enums import ArchiveReason, OpportunityStatus
+from dareecha.opportunities.enums import ArchiveReason
 from dareecha.opportunities.models import Opportunity
 from dareecha.profiles.models import Profile
 
@@ -15,7 +16,11 @@ async def list_submitter_records(
     session: AsyncSession, *, user_ids: Collection[UUID]
 ) -> dict[UUID | None, SubmitterRecord]:
     is_fake = Opportunity.archive_reason.is_not_distinct_from(ArchiveReason.FAKE)
-    is_rejected = Opportunity.status == OpportunityStatus.REJECTED
+    # Counted in the history, which a resubmission does not erase and the daily job does not write.
+    rejected_count = select(func.count()).where(
+        ModerationAction.affected_user_id == User.id,
+        ModerationAction.type == ModerationActionType.REJECT_OPPORTUNITY,
+    )
     rows = await session.execute(
         select(
             User.id,
@@ -23,7 +28,7 @@ async def list_submitter_records(
             User.created_at,
             User.posting_suspended_at.is_not(None).label("is_suspended"),
             func.count(Opportunity.approved_at).filter(~is_fake).label("approved_count"),
-            func.count().filter(is_rejected).label("rejected_count"),
+            rejected_count.label("rejected_count"),
             func.count().filter(is_fake).label("fake_count"),
         )
         .join_from(User, Opportunity)

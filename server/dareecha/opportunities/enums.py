@@ -26,8 +26,15 @@ class OpportunityStatus(StrEnum):
 
 
 class RejectReasonCode(StrEnum):
-    """A rejection reason that the app can translate."""
+    """A standard reason for rejection, which the app shows in its reader's language."""
 
+    PERSONAL_PAYMENT = "personal_payment"
+    UNVERIFIED = "unverified"
+    DUPLICATE = "duplicate"
+    INCOMPLETE = "incomplete"
+    BROKEN_LINK = "broken_link"
+    ALREADY_CLOSED = "already_closed"
+    # Set by the daily job.
     EXPIRED_IN_QUEUE = "expired_in_queue"
 
 

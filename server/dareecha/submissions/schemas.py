@@ -4,7 +4,13 @@ from uuid import UUID
 from pydantic import Field
 
 from dareecha.opportunities.criteria import EligibilityCriteria
-from dareecha.opportunities.enums import ArchiveReason, Category, Mode, OpportunityStatus
+from dareecha.opportunities.enums import (
+    ArchiveReason,
+    Category,
+    Mode,
+    OpportunityStatus,
+    RejectReasonCode,
+)
 from dareecha.opportunities.schemas import OrganizationReference
 from dareecha.pagination import DEFAULT_PAGE_SIZE, Cursor, Limit
 from dareecha.schemas import ApiModel
@@ -21,6 +27,7 @@ class WorkingCopySummary(ApiModel):
     organization: OrganizationReference | None
     status: OpportunityStatus
     reject_reason: str | None
+    reject_reason_code: RejectReasonCode | None
     archive_reason: ArchiveReason | None
     version: int
     created_at: datetime

@@ -61,6 +61,13 @@ async def test_simultaneous_runs_reject_an_expired_submission_once(session, run_
     assert [row.parameters["reason"] for row in notifications] == [EXPIRED_REJECT_REASON]
 
 
+async def test_an_expired_submission_is_rejected_with_a_code(session, run_job):
+    opportunity = await create_pending_opportunity(session, deadline=get_yesterday())
+    await run_job()
+    await session.refresh(opportunity)
+    assert (opportunity.status, opportunity.reject_reason_code) == ("rejected", "expired_in_queue")
+
+
 async def test_a_pending_deadline_extension_stays_pending(session, run_job):
     opportunity = await create_live_opportunity(session, deadline=get_yesterday())
     await commit_edit(session, opportunity, deadline=get_pakistan_date())

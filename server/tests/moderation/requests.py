@@ -10,9 +10,11 @@ async def post_approval(client, opportunity):
     return await client.post(path, json={"version": opportunity.version})
 
 
-async def post_rejection(client, opportunity, reason):
+async def post_rejection(client, opportunity, reason, **fields):
     path = f"/moderation/opportunities/{opportunity.id}/reject"
-    return await client.post(path, json={"version": opportunity.version, "reason": reason})
+    return await client.post(
+        path, json={"version": opportunity.version, "reason": reason, **fields}
+    )
 
 
 async def post_archival(client, opportunity, reason):

@@ -91,6 +91,15 @@ async def test_rejection_notifies_the_submitter_with_the_reason(session, moderat
     assert notification.parameters["reason"] == "The {link} is broken"
 
 
+async def test_rejection_gives_the_submitter_its_code(session, create_client, moderator_client):
+    user = await create_user(session)
+    opportunity = await create_pending_opportunity(session, submitted_by=user.id)
+    await post_rejection(moderator_client, opportunity, "Already listed", reasonCode="duplicate")
+    [submission] = await list_items(await create_client(user), "/me/submissions")
+    [notification] = await list_notifications(session, user)
+    assert submission["rejectReasonCode"] == notification.parameters["reasonCode"] == "duplicate"
+
+
 async def test_archiving_removes_the_opportunity_from_the_feed(session, client, moderator_client):
     await post_archival(moderator_client, await create_live_opportunity(session), "expired")
     assert await list_items(client, "/opportunities") == []

@@ -14,7 +14,13 @@ from tests.factories import (
     create_user,
     insert_row,
 )
-from tests.moderation.requests import commit_edit, list_items, list_paged_items, post_approval
+from tests.moderation.requests import (
+    commit_edit,
+    list_items,
+    list_paged_items,
+    post_approval,
+    post_rejection,
+)
 
 QUEUE_PATH = "/moderation/opportunities"
 LIST_PATHS = [
@@ -36,6 +42,14 @@ async def create_row_for_every_list(session, moderator_client):
     await session.refresh(opportunity)
     await insert_row(session, Report(opportunity_id=opportunity.id, reason="fake"))
     await commit_edit(session, opportunity, title="Edited title")
+
+
+async def create_resubmission(session, moderator_client, reason):
+    user = await create_user(session)
+    opportunity = await create_pending_opportunity(session, submitted_by=user.id)
+    await post_rejection(moderator_client, opportunity, reason)
+    await session.refresh(opportunity)
+    return await commit_edit(session, opportunity)
 
 
 async def test_edits_come_first_then_the_nearest_deadline(session, moderator_client):
@@ -71,11 +85,32 @@ async def test_an_item_carries_the_submitter_record(session, moderator_client):
     await commit_action(session, fake, Action.ARCHIVE_FAKE)
     for _ in range(2):
         rejected = await create_pending_opportunity(session, submitted_by=user.id)
-        await commit_action(session, rejected, Action.REJECT, reject_reason="Duplicate")
+        await post_rejection(moderator_client, rejected, "Duplicate")
     await create_pending_opportunity(session, submitted_by=user.id)
     [item] = await list_items(moderator_client, QUEUE_PATH)
     expected = {"handle": "poster", "approvedCount": 1, "rejectedCount": 2, "fakeCount": 1}
     assert expected.items() <= item["submitter"].items()
+
+
+async def test_a_resubmission_stays_in_the_rejected_count(session, moderator_client):
+    await create_resubmission(session, moderator_client, "Asks for a fee")
+    [item] = await list_items(moderator_client, QUEUE_PATH)
+    assert item["submitter"]["rejectedCount"] == 1
+
+
+async def test_a_resubmission_carries_its_previous_reject_reason(session, moderator_client):
+    await create_resubmission(session, moderator_client, "Asks for a fee")
+    [item] = await list_items(moderator_client, QUEUE_PATH)
+    assert item["previousRejectReason"] == "Asks for a fee"
+
+
+async def test_an_approval_clears_the_previous_reject_reason(session, moderator_client):
+    opportunity = await create_resubmission(session, moderator_client, "Asks for a fee")
+    await post_approval(moderator_client, opportunity)
+    await session.refresh(opportunity)
+    await commit_edit(session, opportunity)
+    [item] = await list_items(moderator_client, QUEUE_PATH)
+    assert item["previousRejectReason"] is None
 
 
 @pytest.mark.parametrize("is_member", [True, False])

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SubmissionSummary } from '@/api/generated';
+import { translateRejectReason } from '@/api/translateRejectReason';
 import { Notice } from '@/components/ui';
-
-// The one reason that the server writes itself, and that therefore needs a translation.
-const EXPIRED_REJECT_REASON = 'The deadline passed before this could be reviewed.';
+import { useLanguage } from '@/hooks/language/useLanguage';
 
 /** Says why a submission was rejected or removed. */
 export function StatusNotice({
@@ -14,7 +13,8 @@ export function StatusNotice({
   submission: SubmissionSummary;
 }): ReactElement | null {
   const { t } = useTranslation('submit');
-  const { rejectReason, archiveReason } = submission;
+  const language = useLanguage();
+  const { rejectReason, rejectReasonCode, archiveReason } = submission;
   if (archiveReason === 'fake') return <Notice tone="danger" message={t('removedNotice')} />;
   if (rejectReason === null) return null;
 
@@ -22,7 +22,7 @@ export function StatusNotice({
     <Notice
       tone="danger"
       title={t('rejectReason')}
-      message={rejectReason === EXPIRED_REJECT_REASON ? t('expiredRejectReason') : rejectReason}
+      message={translateRejectReason(rejectReason, rejectReasonCode, language)}
     />
   );
 }

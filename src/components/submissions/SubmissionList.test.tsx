@@ -23,6 +23,18 @@ test('a rejected submission shows its reason', async () => {
   expect(await screen.findByText('The link is broken.')).toBeOnTheScreen();
 });
 
+test("a standard reason is shown in the submitter's language", async () => {
+  await renderList(
+    buildSubmission({
+      status: 'rejected',
+      rejectReason: 'پہلے سے موجود',
+      rejectReasonCode: 'duplicate',
+    }),
+  );
+
+  expect(await screen.findByText('This opportunity is already on Dareecha.')).toBeOnTheScreen();
+});
+
 test('a tab shows only its statuses', async () => {
   await renderList(
     buildSubmission(),
