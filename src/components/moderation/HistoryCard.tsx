@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryEntry, ModerationActionType } from '@/api/generated';
-import { Card, type IconName, IconTile, Text } from '@/components/ui';
+import { Card, Icon, type IconName, IconTile, Text } from '@/components/ui';
 import { spacing, type Tone } from '@/constants/theme';
 import { useLanguage } from '@/hooks/language/useLanguage';
 import { formatDateTime } from '@/utils/dateFormat';
 
 import { formatAccountName } from './formatAccountName';
+import { openOrganization } from './openOrganization';
+import { openReview } from './openReview';
 
 const ACTION_STYLES: Record<ModerationActionType, { icon: IconName; tone: Tone }> = {
   approve_opportunity: { icon: 'check', tone: 'success' },
@@ -29,36 +31,54 @@ const ACTION_STYLES: Record<ModerationActionType, { icon: IconName; tone: Tone }
   send_announcement: { icon: 'campaign', tone: 'info' },
 };
 
+const OPPORTUNITY_ACTION_TYPES: ModerationActionType[] = [
+  'approve_opportunity',
+  'reject_opportunity',
+  'archive_opportunity',
+  'dismiss_reports',
+];
+
+/** Opens the opportunity or organization, so that a mistaken decision can be followed up. */
 export function HistoryCard({ entry }: { entry: HistoryEntry }): ReactElement {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation(['moderation', 'opportunity']);
   const language = useLanguage();
-  const { type, targetName, affectedUser } = entry;
+  const { type, targetId, targetName, affectedUser } = entry;
+  const openTarget = OPPORTUNITY_ACTION_TYPES.includes(type) ? openReview : openOrganization;
+  const title = t(`history.types.${type}`);
+  const accountName = affectedUser && formatAccountName(affectedUser, t);
   // The reason for archiving is a code, not a moderator's text.
   const reason =
     type === 'archive_opportunity'
       ? t(entry.reason === 'fake' ? 'archive.fake.label' : 'archive.expired.label')
       : entry.reason;
+  const byline = t('history.byline', {
+    name: formatAccountName(entry.moderator, t),
+    time: formatDateTime(entry.createdAt, language),
+  });
 
   return (
-    <Card>
-      <View accessible style={styles.entry}>
+    <Card
+      accessibilityLabel={[title, targetName, accountName, reason, byline]
+        .filter(Boolean)
+        .join(t('opportunity:listSeparator'))}
+      onPress={targetId ? () => openTarget(targetId) : undefined}
+    >
+      <View accessible={!targetId} style={styles.entry}>
         <IconTile {...ACTION_STYLES[type]} />
         <View style={styles.labels}>
-          <Text variant="bodyStrong">{t(`history.types.${type}`)}</Text>
+          <Text variant="bodyStrong">{title}</Text>
           {targetName && <Text>{targetName}</Text>}
-          {affectedUser && <Text variant="secondary">{formatAccountName(affectedUser, t)}</Text>}
+          {accountName && <Text variant="secondary">{accountName}</Text>}
           {reason && (
             <Text variant="secondary" color="textSecondary">
               {`“${reason}”`}
             </Text>
           )}
           <Text variant="caption" color="textSecondary">
-            {t('history.byline', {
-              name: formatAccountName(entry.moderator, t),
-              time: formatDateTime(entry.createdAt, language),
-            })}
+            {byline}
           </Text>
         </View>
+        {targetId && <Icon name="chevron-right" size={20} color="textSecondary" />}
       </View>
     </Card>
   );

@@ -17,7 +17,7 @@ export function ModerationMenu(): ReactElement {
 
   function openItem(href: (typeof MENU_ITEMS)[number]['href']): void {
     setIsOpen(false);
-    router.push(href);
+    router.navigate(href);
   }
 
   return (

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
 import { defineRoute } from '@dev/fakeServer/defineRoute';
@@ -6,7 +6,12 @@ import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { createModerationRoutes } from '@dev/fakeServer/moderationRoutes';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
 import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
-import { buildModeratedOrganization, buildReportGroup } from '@tests/factories/moderation';
+import {
+  buildHistoryEntry,
+  buildModeratedOrganization,
+  buildReportGroup,
+  buildReview,
+} from '@tests/factories/moderation';
 import { pressEnabledButton } from '@tests/support/moderation';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -64,6 +69,24 @@ test('archiving requires a reason', async () => {
   await pressEnabledButton('Archive');
 
   expect(await screen.findByText('Choose a reason')).toBeVisible();
+});
+
+test.each([
+  ['approve_opportunity', '/moderation/opportunities/target'],
+  ['add_member', '/moderation/organizations/target'],
+])('the history entry %s opens %s', async (type, expectedPath) => {
+  const { server, getPathname } = await openModeration({
+    reviews: [buildReview({ id: 'target', status: 'live' })],
+    organizations: [buildModeratedOrganization({ id: 'target' })],
+  });
+  const items = [buildHistoryEntry({ type, targetId: 'target', targetName: 'Target name' })];
+  server.addRoutes([defineRoute('GET', '/moderation/history', () => ({ items }))]);
+  await pressEnabledButton('More tools');
+  await pressEnabledButton('History');
+
+  await pressEnabledButton(/Target name/);
+
+  await waitFor(() => expect(getPathname()).toBe(expectedPath));
 });
 
 test('an organization is verified after a confirmation', async () => {

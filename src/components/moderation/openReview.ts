@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openReview(opportunityId: string): void {
-  router.push(`/moderation/opportunities/${opportunityId}`);
+  router.navigate(`/moderation/opportunities/${opportunityId}`);
 }

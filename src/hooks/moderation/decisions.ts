@@ -1,5 +1,9 @@
-import { hasErrorStatus } from '@/api/ApiError';
-import { approveOpportunity, rejectOpportunity, type OpportunityReview } from '@/api/generated';
+import {
+  approveOpportunity,
+  rejectOpportunity,
+  type OpportunityRejection,
+  type OpportunityReview,
+} from '@/api/generated';
 import { invalidateOpportunities } from '@/hooks/opportunities/invalidateOpportunities';
 import { invalidateSubmissions } from '@/hooks/submissions/submissionQueries';
 
@@ -10,12 +14,7 @@ import {
 } from './moderationQueries';
 
 async function sendDecision(id: string, request: Promise<{ data: unknown }>): Promise<void> {
-  try {
-    await readModerationResponse(request);
-  } catch (error) {
-    if (hasErrorStatus(error, 409)) void invalidateModeration();
-    throw error;
-  }
+  await readModerationResponse(request);
   removeQueuedReview(id);
   for (const name of ['counts', 'history', 'reports']) void invalidateModeration(name);
   void invalidateSubmissions();
@@ -23,9 +22,12 @@ async function sendDecision(id: string, request: Promise<{ data: unknown }>): Pr
 
 export async function approveReview({ id, version }: OpportunityReview): Promise<void> {
   await sendDecision(id, approveOpportunity({ path: { id }, body: { version } }));
-  void invalidateOpportunities();
+  invalidateOpportunities();
 }
 
-export function rejectReview({ id, version }: OpportunityReview, reason: string): Promise<void> {
-  return sendDecision(id, rejectOpportunity({ path: { id }, body: { version, reason } }));
+export function rejectReview(
+  { id, version }: OpportunityReview,
+  rejection: Omit<OpportunityRejection, 'version'>,
+): Promise<void> {
+  return sendDecision(id, rejectOpportunity({ path: { id }, body: { version, ...rejection } }));
 }

@@ -41,7 +41,7 @@ export function removeQueuedReview(id: string): void {
   );
 }
 
-/** Returns the response body. A 403 means that the role was revoked, so the account is reloaded. */
+/** Returns the response body. A 403 (revoked role) or a 409 reloads the data that is outdated. */
 export async function readModerationResponse<TData>(
   request: Promise<{ data: TData }>,
 ): Promise<TData> {
@@ -49,19 +49,15 @@ export async function readModerationResponse<TData>(
     return (await request).data;
   } catch (error) {
     if (hasErrorStatus(error, 403)) void invalidateCurrentUser();
+    if (hasErrorStatus(error, 409)) void invalidateModeration();
     throw error;
   }
 }
 
 /** Awaits a moderator's change and refreshes every view that it can affect. */
 export async function applyModerationChange(request: Promise<{ data: unknown }>): Promise<void> {
-  try {
-    await readModerationResponse(request);
-  } catch (error) {
-    if (hasErrorStatus(error, 409)) void invalidateModeration();
-    throw error;
-  }
-  void invalidateOpportunities();
+  await readModerationResponse(request);
+  invalidateOpportunities();
   void invalidateOrganizations();
   void invalidateSubmissions();
   await invalidateModeration();

@@ -26,6 +26,7 @@ import {
   findQueuedReview,
   getModerationQueryKey,
   readModerationResponse,
+  removeQueuedReview,
 } from './moderationQueries';
 import { useIsModerator } from './useIsModerator';
 
@@ -50,13 +51,21 @@ export function useModerationQueue(): PagedList<OpportunityReview> {
   });
 }
 
-/** An item of the loaded queue opens without a request. */
+/**
+ * An item of the loaded queue paints at once and is then reloaded, because earlier decisions
+ * change its status, its duplicates and its submitter's record.
+ */
 export function useOpportunityReview(id: string): UseQueryResult<OpportunityReview> {
   return useQuery({
     ...QUERY_OPTIONS,
     queryKey: getModerationQueryKey('review', id),
-    queryFn: ({ signal }) => readModerationResponse(getOpportunityReview({ path: { id }, signal })),
+    queryFn: async ({ signal }) => {
+      const review = await readModerationResponse(getOpportunityReview({ path: { id }, signal }));
+      if (review.status !== 'pending') removeQueuedReview(id);
+      return review;
+    },
     initialData: () => findQueuedReview(id),
+    initialDataUpdatedAt: 0,
     gcTime: 0,
   });
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { invalidateModeration } from './moderationQueries';
 import { useModerationQueue } from './useModerationQueries';
@@ -15,8 +15,12 @@ export interface QueueNavigation {
 export function useQueueNavigation(id: string): QueueNavigation {
   const { items, hasMore, isLoadingMore, loadMore } = useModerationQueue();
   const index = items.findIndex((review) => review.id === id);
-  const nextReview = items[index + 1] ?? items.find((review) => review.id !== id);
-  const isNearEnd = items.length - index <= PREFETCH_THRESHOLD;
+  // Once another moderator has decided on this item, its successor has its index.
+  const [lastIndex, setLastIndex] = useState(0);
+  if (index !== -1 && index !== lastIndex) setLastIndex(index);
+  const nextIndex = index === -1 ? lastIndex : index + 1;
+  const nextReview = items[nextIndex] ?? items.find((review) => review.id !== id);
+  const isNearEnd = items.length - nextIndex < PREFETCH_THRESHOLD;
 
   useEffect(() => {
     if (isNearEnd && hasMore && !isLoadingMore) loadMore();

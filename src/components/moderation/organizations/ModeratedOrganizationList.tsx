@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { useDebounce } from 'use-debounce';
 
 import type { ModeratedOrganizationSummary } from '@/api/generated';
 import { ModerationList } from '@/components/moderation/ModerationList';
+import { openOrganization } from '@/components/moderation/openOrganization';
 import { Card, SearchBox } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useModeratedOrganizations } from '@/hooks/moderation/useModerationQueries';
@@ -48,7 +48,7 @@ export function ModeratedOrganizationList(): ReactElement {
         renderItem={(organization) => (
           <Card
             accessibilityLabel={formatLabel(organization)}
-            onPress={() => router.push(`/moderation/organizations/${organization.id}`)}
+            onPress={() => openOrganization(organization.id)}
           >
             <OrganizationSummaryRow organization={organization} />
           </Card>

@@ -2,37 +2,37 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OpportunityReview } from '@/api/generated';
-import { ReasonSheet } from '@/components/moderation/ReasonSheet';
-import { Button, ButtonRow } from '@/components/ui';
+import { Button, ButtonRow, Text } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToday } from '@/hooks/dates/useToday';
-import { approveReview, rejectReview } from '@/hooks/moderation/decisions';
+import { approveReview } from '@/hooks/moderation/decisions';
 import { useHasElapsed } from '@/hooks/moderation/useHasElapsed';
 import { useModerationAction } from '@/hooks/moderation/useModerationAction';
 import { isOpen } from '@/utils/dates';
 import { showToast } from '@/utils/toast';
 
+import { RejectionSheet } from './RejectionSheet';
+
 // The next post appears under the same button, so a double tap would approve it unread.
 const APPROVAL_DELAY_MS = 700;
-const COMMON_REASONS = [
-  'payment',
-  'unverified',
-  'duplicate',
-  'incomplete',
-  'link',
-  'expired',
-] as const;
 
 interface DecisionBarProps {
   review: OpportunityReview;
+  /** Approval would publish a poster that the moderator has not seen. */
+  isAwaitingPoster: boolean;
   onDecided: () => void;
 }
 
-export function DecisionBar({ review, onDecided }: DecisionBarProps): ReactElement {
+export function DecisionBar({
+  review,
+  isAwaitingPoster,
+  onDecided,
+}: DecisionBarProps): ReactElement {
   const { t } = useTranslation('moderation');
   const { haptics } = useServices();
   const today = useToday();
-  const isApprovalEnabled = useHasElapsed(APPROVAL_DELAY_MS) && isOpen(review.deadline, today);
+  const isApprovalEnabled =
+    useHasElapsed(APPROVAL_DELAY_MS) && isOpen(review.deadline, today) && !isAwaitingPoster;
   const [isRejecting, setIsRejecting] = useState(false);
 
   function handleDecision(outcome: 'approved' | 'rejected'): void {
@@ -48,6 +48,11 @@ export function DecisionBar({ review, onDecided }: DecisionBarProps): ReactEleme
 
   return (
     <>
+      {isAwaitingPoster && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('review.poster.waiting')}
+        </Text>
+      )}
       <ButtonRow>
         <Button
           variant="dangerSecondary"
@@ -62,19 +67,10 @@ export function DecisionBar({ review, onDecided }: DecisionBarProps): ReactEleme
           onPress={approval.run}
         />
       </ButtonRow>
-      <ReasonSheet
+      <RejectionSheet
+        review={review}
         isOpen={isRejecting}
         onClose={() => setIsRejecting(false)}
-        title={t('reject.title')}
-        hint={t('reject.hint')}
-        confirmLabel={t('reject.confirm')}
-        isDestructive
-        isRequired
-        suggestions={COMMON_REASONS.map((reason) => ({
-          label: t(`reject.reasons.${reason}.label`),
-          text: t(`reject.reasons.${reason}.text`),
-        }))}
-        send={(reason) => rejectReview(review, reason)}
         onSuccess={() => handleDecision('rejected')}
       />
     </>

@@ -5,13 +5,14 @@ import type { OpportunityReview } from '@/api/generated';
 import { EligibilityCard } from '@/components/eligibility/EligibilityCard';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { OpportunityDetailBody } from '@/components/opportunities/OpportunityDetailBody';
-import { Button, ScrollScreen, SectionCard } from '@/components/ui';
+import { Button, Notice, ScrollScreen, SectionCard } from '@/components/ui';
 import type { QueueNavigation } from '@/hooks/moderation/useQueueNavigation';
 
 import { ChangeNotice } from './ChangeNotice';
 import { DecisionBar } from './DecisionBar';
 import { FlagNotice } from './FlagNotice';
 import { ReviewHeader } from './ReviewHeader';
+import { ReviewPoster } from './ReviewPoster';
 import { ReviewStatusNotice } from './ReviewStatusNotice';
 import { SubmitterCard } from './SubmitterCard';
 
@@ -23,6 +24,8 @@ interface ReviewContentProps {
 export function ReviewContent({ review, navigation }: ReviewContentProps): ReactElement {
   const { t } = useTranslation('moderation');
   const [firstReview] = useState(review);
+  const [loadedImageUrl, setLoadedImageUrl] = useState<string | null>(null);
+  const { imageUrl, previousRejectReason } = review;
   const isPending = review.status === 'pending';
   const nextButton = firstReview.status === 'pending' && (
     <Button label={t('review.next')} onPress={navigation.openNext} />
@@ -34,11 +37,27 @@ export function ReviewContent({ review, navigation }: ReviewContentProps): React
       key={review.version}
       header={<ReviewHeader review={review} navigation={navigation} />}
       footer={
-        isPending ? <DecisionBar review={review} onDecided={navigation.openNext} /> : nextButton
+        isPending ? (
+          <DecisionBar
+            review={review}
+            isAwaitingPoster={imageUrl !== null && imageUrl !== loadedImageUrl}
+            onDecided={navigation.openNext}
+          />
+        ) : (
+          nextButton
+        )
       }
     >
       <OfflineBanner />
       <ReviewStatusNotice review={review} hasChanged={review.version !== firstReview.version} />
+      {isPending && previousRejectReason && (
+        <Notice
+          tone="warning"
+          icon="replay"
+          title={t('review.previousRejection')}
+          message={previousRejectReason}
+        />
+      )}
       {review.flags.map((flag, index) => (
         <FlagNotice key={index} flag={flag} />
       ))}
@@ -52,7 +71,14 @@ export function ReviewContent({ review, navigation }: ReviewContentProps): React
           ))}
         </SectionCard>
       )}
-      <OpportunityDetailBody opportunity={review} hasCategoryCover={false}>
+      {imageUrl !== null && (
+        <ReviewPoster
+          title={review.title}
+          imageUrl={imageUrl}
+          onLoad={() => setLoadedImageUrl(imageUrl)}
+        />
+      )}
+      <OpportunityDetailBody opportunity={{ ...review, imageUrl: null }} hasCategoryCover={false}>
         <SubmitterCard review={review} />
         <EligibilityCard opportunity={review} isPreview />
       </OpportunityDetailBody>

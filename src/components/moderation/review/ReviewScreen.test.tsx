@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
 import { defineRoute } from '@dev/fakeServer/defineRoute';
@@ -67,8 +67,7 @@ test('approval opens the next item without downloading the queue again', async (
   expect(await screen.findByRole('heading', { name: 'Second post' })).toBeVisible();
   expect(
     server.requests.filter(
-      ({ method, pathname }) =>
-        method === 'GET' && pathname.startsWith('/moderation/opportunities'),
+      ({ method, pathname }) => method === 'GET' && pathname === '/moderation/opportunities',
     ),
   ).toHaveLength(1);
 });
@@ -93,7 +92,7 @@ test('the last decision returns to the empty queue', async () => {
   expect(await screen.findByText('The queue is clear')).toBeVisible();
 });
 
-test('a common reason is sent as its full text, with the version seen', async () => {
+test('a common reason is sent with its code and the version seen', async () => {
   const { server } = await openFirstReview([buildReview({ version: 3 })]);
 
   await pressEnabledButton('Reject');
@@ -104,8 +103,77 @@ test('a common reason is sent as its full text, with the version seen', async ()
     expect(listPosts(server)[0]?.body).toEqual({
       version: 3,
       reason: 'This opportunity is already on Dareecha.',
+      reasonCode: 'duplicate',
     }),
   );
+});
+
+test('an edited common reason is sent without its code', async () => {
+  const { server } = await openFirstReview([buildReview({ version: 3 })]);
+  await pressEnabledButton('Reject');
+  await pressEnabledButton('Duplicate');
+
+  await typeReason('Already posted on Monday.');
+  await pressEnabledButton('Reject post');
+
+  await waitFor(() =>
+    expect(listPosts(server)[0]?.body).toEqual({ version: 3, reason: 'Already posted on Monday.' }),
+  );
+});
+
+test('a resubmission shows why it was rejected', async () => {
+  await openFirstReview([buildReview({ previousRejectReason: 'Name the employer.' })]);
+
+  expect(screen.getByText('Name the employer.')).toBeVisible();
+});
+
+test("the next item shows its submitter's current record", async () => {
+  const second = buildReview({ id: 'second', title: 'Second post' });
+  await openFirstReview([buildReview(), second]);
+  second.submitter.approvedCount = 1;
+
+  await pressEnabledButton('Approve');
+
+  await screen.findByRole('heading', { name: 'Second post' });
+  expect(await screen.findByText('1 approved, 2 rejected')).toBeVisible();
+});
+
+test('an item that another moderator has decided on leads to its successor', async () => {
+  const reviews = ['First post', 'Field Officer', 'Decided post', 'Last post'].map((title) =>
+    buildReview({ id: title.replace(' ', '-'), title }),
+  );
+  await openFirstReview(reviews);
+  reviews[2].status = 'live';
+  await pressEnabledButton('Approve');
+
+  await pressEnabledButton('Next post');
+
+  expect(await screen.findByRole('heading', { name: 'Last post' })).toBeVisible();
+});
+
+describe('a poster', () => {
+  const openPosterReview = () =>
+    openFirstReview([buildReview({ imageUrl: 'https://example.org/poster.jpg' })]);
+
+  test('blocks approval when it fails to load', async () => {
+    await openPosterReview();
+
+    fireEvent(screen.getByTestId('review-poster'), 'error', { nativeEvent: {} });
+
+    expect(screen.getByText("The poster didn't load")).toBeVisible();
+    expect(screen.getByText('You can approve once the poster has loaded.')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  });
+
+  test('allows approval once it has loaded', async () => {
+    await openPosterReview();
+
+    fireEvent(screen.getByTestId('review-poster'), 'load', {
+      nativeEvent: { source: { width: 16, height: 9 } },
+    });
+
+    expect(await screen.findByRole('button', { name: 'Approve', disabled: false })).toBeVisible();
+  });
 });
 
 test('a stale version shows the edited post with a warning', async () => {

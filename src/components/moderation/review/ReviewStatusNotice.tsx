@@ -2,9 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OpportunityReview } from '@/api/generated';
+import { translateRejectReason } from '@/api/translateRejectReason';
 import { Notice } from '@/components/ui';
 import { useToday } from '@/hooks/dates/useToday';
+import { useLanguage } from '@/hooks/language/useLanguage';
 import { isOpen } from '@/utils/dates';
+
+const STATUS_TONES = {
+  live: 'success',
+  rejected: 'danger',
+  withdrawn: 'neutral',
+  archived: 'neutral',
+} as const;
 
 interface ReviewStatusNoticeProps {
   review: OpportunityReview;
@@ -18,14 +27,18 @@ export function ReviewStatusNotice({
 }: ReviewStatusNoticeProps): ReactElement | null {
   const { t } = useTranslation('moderation');
   const today = useToday();
-  const { status, archiveReason, rejectReason } = review;
+  const language = useLanguage();
+  const { status, archiveReason, rejectReason, rejectReasonCode } = review;
 
   if (status !== 'pending') {
     return (
       <Notice
         role="alert"
+        tone={STATUS_TONES[status]}
         title={archiveReason ? t(`archive.${archiveReason}.done`) : t(`review.outcomes.${status}`)}
-        message={rejectReason ?? undefined}
+        message={
+          rejectReason ? translateRejectReason(rejectReason, rejectReasonCode, language) : undefined
+        }
       />
     );
   }
