@@ -6,13 +6,14 @@ import { serverDirectory } from './paths';
 import { SetupError } from './SetupError';
 
 export function getPythonPath(): string {
-  const pythonPath = path.join(serverDirectory, '.venv/bin/python');
-  if (!existsSync(pythonPath)) {
+  const binDirectory = path.join(serverDirectory, '.venv/bin');
+  // A failed pip install leaves an interpreter without the server's packages.
+  if (!existsSync(path.join(binDirectory, 'uvicorn'))) {
     throw new SetupError(
-      'server/.venv is missing. Run: python3 -m venv server/.venv && server/.venv/bin/pip install --retries 0 -r server/requirements-dev.txt',
+      'server/.venv is missing or incomplete. Run: python3 -m venv server/.venv && server/.venv/bin/pip install --retries 0 -r server/requirements-dev.txt',
     );
   }
-  return pythonPath;
+  return path.join(binDirectory, 'python');
 }
 
 /** Runs the server's Python in `server/` and returns its standard output. */
