@@ -1,7 +1,6 @@
 import type { ListOpportunitiesData, OpportunitySummary } from '@/api/generated';
 import { isOpen } from '@/utils/dates';
-
-const PROVINCE_WIDE_CITY = 'all-balochistan';
+import { ALL_BALOCHISTAN } from '@/utils/locations';
 
 type ListQuery = NonNullable<ListOpportunitiesData['query']>;
 type FilterName = 'category' | 'city' | 'region' | 'mode' | 'organizationId' | 'sort';
@@ -23,7 +22,7 @@ export function createOpportunityQuery(filters: OpportunityFilters): Opportunity
 
 function matchesFilters(opportunity: OpportunitySummary, filters: OpportunityFilters): boolean {
   const { category, city, region, mode, organizationId } = filters;
-  const isProvinceWide = opportunity.city === PROVINCE_WIDE_CITY;
+  const isProvinceWide = opportunity.city === ALL_BALOCHISTAN;
   return (
     (!category || opportunity.category === category) &&
     (!city || opportunity.city === city || isProvinceWide) &&

@@ -1,10 +1,11 @@
-import locations from '@/constants/locations.json';
+import { LANGUAGES } from '@/constants/languages';
+import { findCity, getCityName, getDistrictName } from '@/utils/locations';
 
 /** Every name by which people search for the city `slug`, in English and Urdu. */
 export function getLocationTerms(slug: string): string[] {
-  const city = locations.cities.find((candidate) => candidate.slug === slug);
-  if (!city) return [];
-  const district = locations.districts.find((candidate) => candidate.slug === city.district);
-  const districtNames = district ? [district.name, district.nameUrdu] : [];
-  return [city.name, city.nameUrdu, ...city.aliases, ...districtNames];
+  const names = LANGUAGES.map((language) => getCityName(slug, language));
+  const city = findCity(slug);
+  if (!city) return names;
+  const districtNames = LANGUAGES.map((language) => getDistrictName(city.district, language));
+  return [...names, ...city.aliases, ...districtNames];
 }

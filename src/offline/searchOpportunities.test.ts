@@ -6,6 +6,7 @@ function buildPlainOpportunity(overrides) {
   return buildOpportunity({
     title: 'Untitled',
     description: 'No details.',
+    category: 'competition',
     city: 'sibi',
     organization: null,
     tags: [],
@@ -33,6 +34,13 @@ it.each([
   ['تربت', { city: 'turbat' }],
   ['\u0643وئٹہ', { title: 'کوئٹہ میں ملازمت' }],
   ['کُوئِٹہ', { title: 'کوئٹہ میں ملازمت' }],
+  ['jobs in Turbat', { category: 'job', city: 'turbat' }],
+  ['تربت میں نوکری', { category: 'job', city: 'turbat' }],
+  ['online course', { category: 'workshop_training', mode: 'online' }],
+  ["girl's award", { title: 'Girls’ Award' }],
+  ['in', { title: 'Summer Internship' }],
+  ['universities', { description: 'Open to any university.' }],
+  ['balochistan', { city: 'all-balochistan' }],
   ['2027', { title: 'داخلے ۲۰۲۷' }],
   ['  turbat,  "TEACHER" ', { title: 'Teacher', city: 'turbat' }],
 ])('finds %s', (query, overrides) => {
@@ -45,6 +53,8 @@ it.each([
   ['C++', { title: 'Civil engineering course' }],
   ['Kech', { title: 'Tech fair' }],
   ['teacher turbat', { title: 'Teacher' }],
+  ['nurse', { title: 'Welding course' }],
+  ['IT jobs', { category: 'job' }],
   ['%%', {}],
 ])('does not match %s with %j', (query, overrides) => {
   expect(searchOpportunities([buildPlainOpportunity(overrides)], query)).toEqual([]);
@@ -58,4 +68,11 @@ it('ranks a title match above a description match', () => {
     titleMatch,
     descriptionMatch,
   ]);
+});
+
+it('does not correct a word that an opportunity contains', () => {
+  const expected = buildPlainOpportunity({ title: 'Trainer' });
+  const neighbour = buildPlainOpportunity({ title: 'Trailer driver' });
+
+  expect(searchOpportunities([neighbour, expected], 'trainer')).toEqual([expected]);
 });

@@ -1,81 +1,83 @@
 import Fuse from 'fuse.js';
 
 import type { OpportunityDetail, OpportunitySummary } from '@/api/generated';
+import { CATEGORY_TERMS, MODE_TERMS } from '@/constants/searchTerms';
 import { normalizeWords, tokenizeQuery } from '@/utils/searchWords';
 
 import { getLocationTerms } from './getLocationTerms';
 
-/** Shorter tokens match the start of a word exactly; one wrong letter makes them another word. */
-const MIN_FUZZY_TOKEN_LENGTH = 5;
+/** In a shorter token, one wrong letter makes another word. */
+const MIN_CORRECTABLE_LENGTH = 5;
 /** Allows one wrong letter in five. */
 const FUZZY_THRESHOLD = 0.2;
-const RANKS = { heading: 0, fuzzyHeading: 1, description: 2 };
 
 type Searchable = OpportunitySummary & Partial<Pick<OpportunityDetail, 'description' | 'tags'>>;
 
+/** Each field is the output of `normalizeWords`. */
 interface SearchDocument {
-  /** Title, organization, tags and location. */
-  heading: string;
+  /** Title, organization and tags. */
+  headline: string;
+  /** The headline, and the terms of the category, mode and location. */
+  keywords: string;
   description: string;
 }
 
-const documents = new WeakMap<Searchable, SearchDocument>();
+const documentCache = new WeakMap<Searchable, SearchDocument>();
 
-function getDocument(opportunity: Searchable): SearchDocument {
-  const { title, organization, city, tags = [], description = '' } = opportunity;
-  const document = documents.get(opportunity) ?? {
-    heading: normalizeWords(
-      [title, organization?.name, ...tags, ...getLocationTerms(city)].join(' '),
-    ),
+function createDocument(opportunity: Searchable): SearchDocument {
+  const { title, organization, category, mode, city, tags = [], description = '' } = opportunity;
+  const headline = [title, organization?.name, ...tags].join(' ');
+  const terms = [CATEGORY_TERMS[category], MODE_TERMS[mode], ...getLocationTerms(city)];
+  return {
+    headline: normalizeWords(headline),
+    keywords: normalizeWords([headline, ...terms].join(' ')),
     description: normalizeWords(description),
   };
-  documents.set(opportunity, document);
+}
+
+function getDocument(opportunity: Searchable): SearchDocument {
+  const document = documentCache.get(opportunity) ?? createDocument(opportunity);
+  documentCache.set(opportunity, document);
   return document;
 }
 
-function findFuzzyIndexes(token: string, texts: string[]): Set<number> {
-  if (token.length < MIN_FUZZY_TOKEN_LENGTH) return new Set();
-  const fuse = new Fuse(texts, {
-    threshold: FUZZY_THRESHOLD,
-    ignoreLocation: true,
-    shouldSort: false,
-  });
-  return new Set(fuse.search(token).map(({ refIndex }) => refIndex));
+function hasAnyPrefix(words: string, prefixes: string[]): boolean {
+  return prefixes.some((prefix) => words.includes(` ${prefix}`));
 }
 
-function rankMatch(token: string, document: SearchDocument, isFuzzyMatch: boolean): number | null {
-  if (document.heading.includes(` ${token}`)) return RANKS.heading;
-  if (isFuzzyMatch) return RANKS.fuzzyHeading;
-  return document.description.includes(` ${token}`) ? RANKS.description : null;
+function matchesDocument({ keywords, description }: SearchDocument, prefixes: string[]): boolean {
+  return hasAnyPrefix(keywords, prefixes) || hasAnyPrefix(description, prefixes);
+}
+
+/** Returns `token`, or the keywords nearest to it if no document contains it. */
+function listSpellings(token: string, documents: SearchDocument[]): string[] {
+  const isKnown = documents.some((document) => matchesDocument(document, [token]));
+  if (isKnown || token.length < MIN_CORRECTABLE_LENGTH) return [token];
+
+  // Requiring the same first letter keeps "nurse" from matching "course".
+  const candidates = documents
+    .flatMap(({ keywords }) => keywords.split(' '))
+    .filter((word) => word[0] === token[0]);
+  const fuse = new Fuse([...new Set(candidates)], { threshold: FUZZY_THRESHOLD });
+  return fuse.search(token).map(({ item }) => item);
 }
 
 /**
- * Returns the opportunities that match every word of `query`, best matches first and otherwise in
- * their given order. Descriptions are too long for fuzzy matching and match by word prefix only.
+ * Returns the opportunities that match every word of `query`: headline matches first, and
+ * otherwise in their given order.
  */
 export function searchOpportunities<TOpportunity extends Searchable>(
   opportunities: TOpportunity[],
   query: string,
 ): TOpportunity[] {
-  const tokens = tokenizeQuery(query);
-  if (tokens.length === 0) return [];
+  const documents = opportunities.map(getDocument);
+  const clauses = tokenizeQuery(query).map((token) => listSpellings(token, documents));
+  if (clauses.length === 0) return [];
 
-  let matches = opportunities.map((opportunity) => ({
-    opportunity,
-    document: getDocument(opportunity),
-    rank: 0,
-  }));
-  for (const token of tokens) {
-    const fuzzyIndexes = findFuzzyIndexes(
-      token,
-      matches.map(({ document }) => document.heading),
-    );
-    matches = matches.flatMap((match, index) => {
-      const rank = rankMatch(token, match.document, fuzzyIndexes.has(index));
-      return rank === null ? [] : [{ ...match, rank: Math.max(match.rank, rank) }];
-    });
-  }
-  return matches
-    .sort((first, second) => first.rank - second.rank)
-    .map((match) => match.opportunity);
+  const matches = opportunities.filter((opportunity) =>
+    clauses.every((spellings) => matchesDocument(getDocument(opportunity), spellings)),
+  );
+  const isHeadlineMatch = (opportunity: TOpportunity): boolean =>
+    clauses.every((spellings) => hasAnyPrefix(getDocument(opportunity).headline, spellings));
+  return [...matches.filter(isHeadlineMatch), ...matches.filter((item) => !isHeadlineMatch(item))];
 }

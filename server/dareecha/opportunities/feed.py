@@ -34,7 +34,7 @@ from dareecha.opportunities.schemas import OpportunityQuery, OpportunitySummary
 from dareecha.pagination import CursorTime, decode_cursor, split_page
 from dareecha.schemas import Page
 from dareecha.search.service import build_search_query, correct_search_query
-from dareecha.search.tokens import split_tokens
+from dareecha.search.tokens import split_query_tokens
 
 
 class SortOrder(NamedTuple):
@@ -131,7 +131,7 @@ async def _fetch_rows(
 async def _search_rows(
     connection: AsyncConnection, query: OpportunityQuery
 ) -> Sequence[ProjectionRow]:
-    tokens = split_tokens(query.q)
+    tokens = split_query_tokens(query.q)
     if not tokens:
         return []
     if rows := await _fetch_rows(connection, query, build_search_query(tokens)):

@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, and_, false, or_
 
 from dareecha.locations.catalog import CITIES, list_location_names
 from dareecha.organizations.models import Organization
-from dareecha.search.tokens import split_tokens, stem_token
+from dareecha.search.tokens import split_query_tokens, split_tokens, stem_token
 
 _TOKENS_BY_CITY = {slug: split_tokens(" ".join(list_location_names(slug))) for slug in CITIES}
 
@@ -22,5 +22,5 @@ def _build_token_condition(token: str) -> ColumnElement[bool]:
 
 def build_search_condition(text: str) -> ColumnElement[bool]:
     """Require each word of `text`, or its stem, to start a word of the name or to name the city."""
-    tokens = split_tokens(text)
+    tokens = split_query_tokens(text)
     return and_(*map(_build_token_condition, tokens)) if tokens else false()

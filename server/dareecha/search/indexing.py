@@ -11,6 +11,7 @@ from dareecha.locations.catalog import list_location_names
 from dareecha.opportunities.models import OpportunityContent
 from dareecha.search.models import SearchTerm
 from dareecha.search.tokens import split_tokens, stem_token
+from dareecha.search.vocabulary import CATEGORY_TERMS, MODE_TERMS
 
 
 @dataclass(frozen=True)
@@ -27,11 +28,10 @@ def _build_vector(tokens: list[str]) -> str:
 def build_search_document(
     content: OpportunityContent, *, organization_name: str | None
 ) -> SearchDocument:
-    """Index title, organization and tags as the headline; add description and location names."""
+    """Index title, organization and tags as the headline, and the rest in the full vector only."""
     headline = " ".join([content.title, organization_name or "", *content.tags])
-    terms = split_tokens(
-        " ".join([headline, content.description, *list_location_names(content.city)])
-    )
+    body = [content.description, CATEGORY_TERMS[content.category], MODE_TERMS[content.mode]]
+    terms = split_tokens(" ".join([headline, *body, *list_location_names(content.city)]))
     return SearchDocument(_build_vector(split_tokens(headline)), _build_vector(terms), terms)
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from dareecha.opportunities.enums import Category
+from dareecha.opportunities.enums import Category, Mode
 from dareecha.opportunities.publication import refresh_organization
 from dareecha.opportunities.transitions import Action
 from tests.factories import commit_action, create_live_opportunity, create_organization
@@ -25,6 +25,12 @@ DESCRIPTION_WITH_SOLAR = "Install and repair solar panels in the villages."
         ("کُوئٹَہ", {"title": "کوئٹہ میں ملازمت", "city": "hub"}),
         ("۲۰۲۷", {"title": "Contest 2027"}),
         ("solar", {"description": DESCRIPTION_WITH_SOLAR}),
+        ("jobs in Turbat", {"category": Category.JOB, "city": "turbat"}),
+        ("تربت میں نوکری", {"category": Category.JOB, "city": "turbat"}),
+        ("scholarships for girls", {"category": Category.SCHOLARSHIP, "title": "Girls' Award"}),
+        ("online course", {"category": Category.WORKSHOP_TRAINING, "mode": Mode.ONLINE}),
+        ("girl's award", {"title": "Girls' Award"}),
+        ("IT jobs", {"title": "IT Assistant"}),
         ("nursing", {"tags": ["nursing"]}),
         ('100% "women\'s" & !(fund):*', {"title": "100% Women's Fund"}),
     ],
@@ -43,6 +49,12 @@ async def test_search_without_a_matching_word_is_empty(client, session, query):
     assert await list_titles(client, q=query) == []
 
 
+async def test_query_of_only_a_stop_word_matches_as_a_prefix(client, session):
+    await create_live_opportunity(session, title="Theatre Workshop")
+
+    assert await list_titles(client, q="the") == ["Theatre Workshop"]
+
+
 async def test_known_word_is_not_corrected_when_a_filter_excludes_it(client, session):
     await create_live_opportunity(session, title="Senior Trainer", city="zhob")
     await create_live_opportunity(session, title="Junior Trailer Driver", city="hub")
@@ -55,6 +67,13 @@ async def test_search_combines_with_filters(client, session):
     await create_live_opportunity(session, title="Solar Contest", category=Category.COMPETITION)
 
     assert await list_titles(client, q="solar", category="job") == ["Solar Job"]
+
+
+async def test_title_match_precedes_newer_category_match(client, session):
+    await create_live_opportunity(session, title="Job Fair", category=Category.WORKSHOP_TRAINING)
+    await create_live_opportunity(session, title="Driver", category=Category.JOB)
+
+    assert await list_titles(client, q="jobs") == ["Job Fair", "Driver"]
 
 
 async def test_headline_match_precedes_newer_description_match(client, session):
