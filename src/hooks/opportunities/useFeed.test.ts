@@ -108,6 +108,28 @@ it('loads by itself when the network returns', async () => {
   await waitFor(() => expect(result.current.items).toHaveLength(1));
 });
 
+it('keeps the cached items beyond the first page when the network returns', async () => {
+  const { result } = await renderSyncedFeed(buildOpportunities(45));
+  await goOffline();
+
+  await goOnline();
+
+  await waitFor(() => expect(result.current.isFromCache).toBe(false));
+  expect(result.current.items).toHaveLength(45);
+});
+
+it('does not append a newly synced opportunity below older ones', async () => {
+  const opportunities = buildOpportunities(45);
+  const { result } = await renderSyncedFeed(opportunities);
+  await goOffline();
+  await goOnline();
+  opportunities.unshift(buildOpportunity({ title: 'New', approvedAt: '2099-01-01T00:00:00Z' }));
+
+  await act(() => startOpportunitySync().completion);
+
+  expect(listTitles(result.current).slice(1)).not.toContain('New');
+});
+
 it('is empty, not offline, when no cached opportunity matches', async () => {
   (await renderSyncedFeed(buildOpportunities(1))).unmount();
   await goOffline();

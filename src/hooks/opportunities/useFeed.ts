@@ -1,6 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import type { OpportunitySummary } from '@/api/generated';
 import { useIsOffline } from '@/hooks/data/useIsOffline';
 import { checkConnectivity, getIsOffline } from '@/offline/connectivity';
 import { createOpportunityQuery, type OpportunityFilters } from '@/offline/filterOpportunities';
@@ -15,12 +16,28 @@ import {
   useOpportunityPages,
 } from './useOpportunityPages';
 
+/** Appends the `cachedItems` that follow the last loaded page. */
+function extendPages(pages: OpportunityList, cachedItems: OpportunitySummary[]): OpportunityList {
+  if (!pages.hasMore) return pages;
+  const loadedIds = new Set(pages.items.map(({ id }) => id));
+  const lastLoadedIndex = cachedItems.findLastIndex(({ id }) => loadedIds.has(id));
+  return { ...pages, items: [...pages.items, ...cachedItems.slice(lastLoadedIndex + 1)] };
+}
+
 /** Cached cards until the server's first page arrives, and whenever the app is offline. */
 function useFeedItems(filters: OpportunityFilters, pages: OpportunityList): OpportunityList {
   const isOffline = useIsOffline();
   const { opportunities, isLoaded, hasCache, syncedAt } = useCachedOpportunities(filters);
 
-  if (pages.status === 'ready' && !(isOffline && syncedAt !== null)) return pages;
+  // On reconnect, a list that shrank to its first page would lose the reader's scroll position.
+  const filtersHash = hashKey([filters]);
+  const [offlineFiltersHash, setOfflineFiltersHash] = useState<string | null>(null);
+  const hasBeenOffline = offlineFiltersHash === filtersHash;
+  if (isOffline && !hasBeenOffline) setOfflineFiltersHash(filtersHash);
+
+  if (pages.status === 'ready' && !(isOffline && syncedAt !== null)) {
+    return hasBeenOffline ? extendPages(pages, opportunities) : pages;
+  }
   if (opportunities.length > 0 || (isOffline && isLoaded && hasCache)) {
     const updatedAt = syncedAt ?? 0;
     return { ...pages, ...CACHED_LIST_STATE, items: opportunities, status: 'ready', updatedAt };
