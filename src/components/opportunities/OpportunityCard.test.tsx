@@ -20,6 +20,15 @@ test('a card reads as one sentence', async () => {
   );
 });
 
+test('the Verified badge is joined to the last word of the name', async () => {
+  const opportunity = buildOpportunity({ organization: buildOrganizationReference() });
+
+  await renderWithProviders(<OpportunityCard opportunity={opportunity} />);
+
+  const name = await screen.findByLabelText('Example Trust, verified');
+  expect(name).toHaveTextContent(/^Example Trust\u00A0/, { normalizer: (text) => text });
+});
+
 test('a card reads in Urdu', async () => {
   usePreferencesStore.setState({ language: 'ur' });
   const opportunity = buildOpportunity({ title: 'استاد', city: 'all-balochistan' });

@@ -77,7 +77,7 @@ export function OpportunityCard({
           >
             {title}
           </Text>
-          <OrganizationName organization={organization} numberOfLines={2} isMuted={isClosed} />
+          <OrganizationName organization={organization} isMuted={isClosed} />
         </View>
       </View>
       <View style={styles.row}>

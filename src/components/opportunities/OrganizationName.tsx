@@ -1,39 +1,39 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, type TextProps } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { typography } from '@/constants/theme';
 
-interface OrganizationNameProps extends Pick<TextProps, 'variant' | 'color' | 'numberOfLines'> {
+import { formatOrganizationLabel } from './formatOrganizationLabel';
+
+const NO_BREAK_SPACE = '\u00A0';
+
+interface OrganizationNameProps extends Pick<TextProps, 'variant' | 'color'> {
   /** Null for a community post. */
   organization: { name: string; verified: boolean } | null;
   isMuted?: boolean;
 }
 
+/** The Verified badge is a glyph in the text, so it wraps with the last word. */
 export function OrganizationName({
   organization,
   variant = 'secondary',
   color = variant === 'secondary' ? 'textSecondary' : 'text',
-  numberOfLines,
   isMuted = false,
 }: OrganizationNameProps): ReactElement {
   const { t } = useTranslation('opportunity');
+  // The glyph stands on the baseline, so a larger one would rise above the capitals.
+  const badgeSize = typography[variant].fontSize - 1;
 
   return (
-    <View style={styles.row}>
-      <Text variant={variant} color={color} numberOfLines={numberOfLines}>
-        {organization?.name ?? t('communityPost')}
-      </Text>
+    <Text variant={variant} color={color} aria-label={formatOrganizationLabel(organization, t)}>
+      {organization?.name ?? t('communityPost')}
       {organization?.verified && (
-        <View role="img" aria-label={t('verified')}>
-          <Icon name="verified" size={16} color={isMuted ? 'textSecondary' : 'accent'} />
-        </View>
+        <>
+          {NO_BREAK_SPACE}
+          <Icon name="verified" size={badgeSize} color={isMuted ? 'textSecondary' : 'accent'} />
+        </>
       )}
-    </View>
+    </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});

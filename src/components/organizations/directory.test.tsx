@@ -31,7 +31,7 @@ function launch(url = '/organizations') {
 
 async function restartOffline(firstUrl: string, url: string) {
   const app = await launch(firstUrl);
-  await screen.findByText('Coast Trust');
+  await screen.findByText(/^Coast Trust/);
   await waitFor(() => expect(useOpportunityCache.getState().syncedAt).not.toBeNull());
   await goOffline();
   await app.restart({ url });
@@ -107,11 +107,11 @@ test('an unknown organization has its own state', async () => {
 
 test('offline, search finds a stored organization by its district', async () => {
   await restartOffline('/organizations', '/organizations');
-  await screen.findByText('Coast Trust');
+  await screen.findByText(/^Coast Trust/);
 
   await typeQuery('kech');
 
-  await waitFor(() => expect(screen.queryByText('Coast Trust')).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Coast Trust/)).toBeNull());
   expect(screen.getByText('Juniper Labs')).toBeOnTheScreen();
 });
 
