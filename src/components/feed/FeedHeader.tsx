@@ -49,7 +49,7 @@ export function FeedHeader({ filters, selectedChip, onSelectChip }: FeedHeaderPr
       <View style={searchRowStyles.row}>
         <SearchBox
           placeholder={t('search')}
-          onPress={() => router.push('/search')}
+          onPress={() => router.navigate('/search')}
           style={searchRowStyles.searchBox}
         />
         <FilterButton filters={filters} onChange={updateFilters} />

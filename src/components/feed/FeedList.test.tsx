@@ -29,6 +29,17 @@ test('a card opens its detail', async () => {
   await waitFor(() => expect(getPathname()).toBe(`/o/${job.id}`));
 });
 
+test('one Back returns to the feed after a double tap on a card', async () => {
+  const { getPathname } = await renderFeed();
+  const card = await screen.findByRole('button', { name: /^Driver/ });
+  fireEvent.press(card);
+  fireEvent.press(card);
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(getPathname()).toBe('/'));
+});
+
 test('the filter sheet applies its choices only on Show results', async () => {
   await renderFeed();
   await screen.findByText('Driver');

@@ -59,7 +59,7 @@ export function OpportunityDetailScreen({
       <OpportunityDetailBody
         opportunity={opportunity}
         onOrganizationPress={
-          organization ? () => router.push(`/organizations/${organization.id}`) : undefined
+          organization ? () => router.navigate(`/organizations/${organization.id}`) : undefined
         }
       >
         <EligibilityCard opportunity={opportunity} />

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+/** Unlike `push`, `navigate` opens one screen for a double tap. */
 export function openOpportunity(id: string): void {
-  router.push(`/o/${id}`);
+  router.navigate(`/o/${id}`);
 }

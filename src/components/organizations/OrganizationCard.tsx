@@ -28,7 +28,7 @@ export function OrganizationCard({
     <Card
       accessibilityLabel={phrases.join(translateOpportunity('listSeparator'))}
       accessibilityHint={description}
-      onPress={() => router.push(`/organizations/${id}`)}
+      onPress={() => router.navigate(`/organizations/${id}`)}
       style={styles.card}
     >
       <OrganizationHeading
