@@ -69,6 +69,11 @@ export function hasErrorStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
+/** For a lookup by id. 422 is the answer to a malformed id, as in a truncated share link. */
+export function isNotFoundError(error: unknown): boolean {
+  return hasErrorStatus(error, 404) || hasErrorStatus(error, 422);
+}
+
 export function isConnectionError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }

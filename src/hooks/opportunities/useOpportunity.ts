@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { hasErrorStatus } from '@/api/ApiError';
+import { isNotFoundError } from '@/api/ApiError';
 import { getOpportunity, type OpportunityDetail } from '@/api/generated';
 import { STALE_TIME_MS } from '@/api/queryClient';
 import { useIsOffline } from '@/hooks/data/useIsOffline';
@@ -69,8 +69,7 @@ export function useOpportunity(id: string, savedCopy?: OpportunityDetail): Oppor
   });
   const retry = (): void => void refetch();
 
-  // 422 is the answer to a malformed id, as in a truncated share link.
-  if (hasErrorStatus(error, 404) || hasErrorStatus(error, 422)) {
+  if (isNotFoundError(error)) {
     return { opportunity: undefined, status: 'notFound', error, retry };
   }
   return { opportunity: opportunity && applyDeadline(opportunity, today), status, error, retry };

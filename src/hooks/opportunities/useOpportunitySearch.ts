@@ -15,7 +15,7 @@ import {
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
-const DEBOUNCE_MS = 300;
+export const SEARCH_DEBOUNCE_MS = 300;
 
 export interface OpportunitySearch extends OpportunityList {
   /** The text that `items` match: trimmed, and behind the input by the debounce. */
@@ -27,7 +27,7 @@ export interface OpportunitySearch extends OpportunityList {
 /** Searches the server, and the phone's cache when offline or when the request fails. */
 export function useOpportunitySearch(text: string, filters: OpportunityFilters): OpportunitySearch {
   const input = text.trim().slice(0, MAX_QUERY_LENGTH);
-  const [query] = useDebounce(input, DEBOUNCE_MS);
+  const [query] = useDebounce(input, SEARCH_DEBOUNCE_MS);
   const isIdle = input.length < MIN_QUERY_LENGTH;
   const isEnabled = !isIdle && query.length >= MIN_QUERY_LENGTH;
 

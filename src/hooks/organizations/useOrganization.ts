@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 
-import { hasErrorStatus } from '@/api/ApiError';
+import { isNotFoundError } from '@/api/ApiError';
 import { getOrganization, type PublicOrganization } from '@/api/generated';
 import type { Page } from '@/hooks/data/usePagedQuery';
 import { useQueryStatus, type QueryStatus } from '@/hooks/data/useQueryStatus';
@@ -40,8 +40,7 @@ export function useOrganization(id: string): OrganizationResult {
   });
   const refetch = (): void => void query.refetch();
 
-  // 422 is the answer to a malformed id.
-  if (hasErrorStatus(error, 404) || hasErrorStatus(error, 422)) {
+  if (isNotFoundError(error)) {
     return { organization: undefined, status: 'notFound', error, refetch };
   }
   return { organization, status, error, refetch };

@@ -4,6 +4,7 @@ import { useDebounce } from 'use-debounce';
 import { useIsOffline } from '@/hooks/data/useIsOffline';
 import type { PagedList } from '@/hooks/data/usePagedQuery';
 import { CACHED_LIST_STATE } from '@/hooks/opportunities/useOpportunityPages';
+import { SEARCH_DEBOUNCE_MS } from '@/hooks/opportunities/useOpportunitySearch';
 import {
   filterOrganizations,
   type KnownOrganization,
@@ -13,15 +14,13 @@ import {
 import { useKnownOrganizations } from './useKnownOrganizations';
 import { useOrganizationPages } from './useOrganizationPages';
 
-const DEBOUNCE_MS = 300;
-
 /** Asks the server, or filters the organizations on the phone while offline. */
 export function useOrganizations(
   text: string,
   { type, verified }: Omit<OrganizationFilters, 'q'>,
 ): PagedList<KnownOrganization> {
   const isOffline = useIsOffline();
-  const [q] = useDebounce(text.trim() || undefined, DEBOUNCE_MS);
+  const [q] = useDebounce(text.trim() || undefined, SEARCH_DEBOUNCE_MS);
   const pages = useOrganizationPages({ q, type, verified });
   const { organizations, isLoading } = useKnownOrganizations();
   const cachedItems = useMemo(
