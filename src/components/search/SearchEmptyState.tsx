@@ -5,6 +5,7 @@ import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { OpportunityListSkeleton } from '@/components/opportunities/OpportunityListSkeleton';
 import { EmptyState } from '@/components/ui';
 import type { OpportunitySearch } from '@/hooks/opportunities/useOpportunitySearch';
+import { isolateText } from '@/utils/textDirection';
 
 interface SearchEmptyStateProps {
   search: OpportunitySearch;
@@ -26,7 +27,7 @@ export function SearchEmptyState({
   return (
     <EmptyState
       icon="search-off"
-      title={t('noResults.title', { query })}
+      title={t('noResults.title', { query: isolateText(query) })}
       message={t(hasFilters ? 'noResults.messageWithFilters' : 'noResults.message')}
       action={hasFilters ? { label: t('feed:filters.clear'), onPress: onClearFilters } : undefined}
     />

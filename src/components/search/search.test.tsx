@@ -47,7 +47,7 @@ test('a category chip narrows the results', async () => {
 test('a query without results is named', async () => {
   await searchFor('pilot');
 
-  expect(await screen.findByText('No results for “pilot”')).toBeOnTheScreen();
+  expect(await screen.findByText('No results for “\u2068pilot\u2069”')).toBeOnTheScreen();
 });
 
 test('Clear filters reveals the results that a filter hid', async () => {
