@@ -20,6 +20,7 @@ export default async function setUpStack(config: FullConfig): Promise<() => Prom
     previewOrigins: [new URL(preview.url).origin],
     apiOutput: createApiLog(config),
   });
+  process.env.E2E_SERVER_ENV = JSON.stringify(backend.env);
   process.env.E2E_STACK_URLS = JSON.stringify({
     previewUrl: preview.url,
     apiUrl: backend.apiUrl,
