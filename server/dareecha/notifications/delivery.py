@@ -18,11 +18,11 @@ ACCOUNT_UPDATE_TYPES = (NotificationType.ID_UPDATE, NotificationType.SUBMISSION_
 
 
 def _select_recipients(user_ids: Select[UUID], notification_type: NotificationType) -> Select[UUID]:
-    # FOR KEY SHARE skips an account that is being deleted, which would violate the foreign key.
+    # Skips an account that is being deleted, without waiting for that transaction.
     recipients = (
         select(User.id)
         .where(User.id.in_(user_ids.correlate(None)))
-        .with_for_update(read=True, key_share=True, of=User)
+        .with_for_update(read=True, key_share=True, of=User, skip_locked=True)
     )
     if notification_type not in ACCOUNT_UPDATE_TYPES:
         return recipients

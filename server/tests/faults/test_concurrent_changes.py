@@ -156,6 +156,15 @@ async def test_member_whose_account_was_just_deleted_is_unknown(
     assert (await request).json()["fieldErrors"][0]["code"] == "unknown_handle"
 
 
+async def test_notification_skips_an_account_that_is_being_deleted(app, session, user):
+    await session.execute(delete(User))
+
+    async with app.state.session_factory() as other_session:
+        await other_session.execute(text("SET LOCAL lock_timeout = '1s'"))
+
+        assert await create_notification(other_session, user) is None
+
+
 async def test_request_survives_the_revocation_of_its_session(
     session, user_client, start_until_blocked
 ):
