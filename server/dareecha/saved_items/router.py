@@ -26,8 +26,7 @@ async def list_saved_items(
     items = await service.list_saved_items(session, user=user, base_url=settings.public_base_url)
     body = SavedOpportunityList(items=items).model_dump_json().encode()
     etag = f'"{sha256(body).hexdigest()}"'
-    # no-store keeps the list out of the phone's HTTP cache, which sign-out does not erase.
-    headers = {"ETag": etag, "Cache-Control": "no-store"}
+    headers = {"ETag": etag}
     if etag in if_none_match:
         return Response(status_code=304, headers=headers)
     return Response(body, media_type="application/json", headers=headers)
