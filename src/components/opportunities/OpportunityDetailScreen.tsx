@@ -11,6 +11,7 @@ import { ReportButton } from '@/components/reports/ReportButton';
 import { AppliedToggle } from '@/components/saved/AppliedToggle';
 import { SaveButton } from '@/components/saved/SaveButton';
 import { Notice, ScrollScreen, StackHeader } from '@/components/ui';
+import { useAppliedPrompt } from '@/hooks/saved/useAppliedPrompt';
 
 import { ApplyButton } from './ApplyButton';
 import { OpportunityDetailBody } from './OpportunityDetailBody';
@@ -23,6 +24,7 @@ export function OpportunityDetailScreen({
   opportunity: OpportunityDetail;
 }): ReactElement {
   const { t } = useTranslation('opportunity');
+  const scheduleAppliedPrompt = useAppliedPrompt();
   const { availability, organization } = opportunity;
 
   return (
@@ -58,6 +60,7 @@ export function OpportunityDetailScreen({
       )}
       <OpportunityDetailBody
         opportunity={opportunity}
+        onApplicationOpened={() => scheduleAppliedPrompt(opportunity)}
         onOrganizationPress={
           organization ? () => router.navigate(`/organizations/${organization.id}`) : undefined
         }
