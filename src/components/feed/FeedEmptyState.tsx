@@ -66,7 +66,7 @@ export function FeedEmptyState({ feed, filters }: FeedEmptyStateProps): ReactEle
     <EmptyState
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{ label: t('empty.action'), icon: 'add', onPress: () => router.push('/submit') }}
+      action={{ label: t('empty.action'), icon: 'add', onPress: () => router.navigate('/submit') }}
     />
   );
 }
