@@ -11,6 +11,7 @@ import { formatDateTime } from '@/utils/dateFormat';
 import { formatAccountName } from './formatAccountName';
 import { openOrganization } from './openOrganization';
 import { openReview } from './openReview';
+import { quoteText } from './quoteText';
 
 const ACTION_STYLES: Record<ModerationActionType, { icon: IconName; tone: Tone }> = {
   approve_opportunity: { icon: 'check', tone: 'success' },
@@ -66,19 +67,21 @@ export function HistoryCard({ entry }: { entry: HistoryEntry }): ReactElement {
       <View accessible={!targetId} style={styles.entry}>
         <IconTile {...ACTION_STYLES[type]} />
         <View style={styles.labels}>
-          <Text variant="bodyStrong">{title}</Text>
+          <View style={styles.title}>
+            <Text variant="bodyStrong">{title}</Text>
+            {targetId && <Icon name="chevron-right" size={20} color="textSecondary" />}
+          </View>
           {targetName && <Text>{targetName}</Text>}
           {accountName && <Text variant="secondary">{accountName}</Text>}
           {reason && (
             <Text variant="secondary" color="textSecondary">
-              {`“${reason}”`}
+              {quoteText(reason)}
             </Text>
           )}
           <Text variant="caption" color="textSecondary">
             {byline}
           </Text>
         </View>
-        {targetId && <Icon name="chevron-right" size={20} color="textSecondary" />}
       </View>
     </Card>
   );
@@ -86,5 +89,6 @@ export function HistoryCard({ entry }: { entry: HistoryEntry }): ReactElement {
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   labels: { flex: 1, gap: 2 },
 });

@@ -2,18 +2,23 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { dismissReports, type ReportGroup } from '@/api/generated';
+import { dismissReports, type ReportGroup, type ReportReason } from '@/api/generated';
 import { ArchiveSheet } from '@/components/moderation/ArchiveSheet';
 import { layoutStyles } from '@/components/moderation/layoutStyles';
 import { openReview } from '@/components/moderation/openReview';
 import { ReasonSheet } from '@/components/moderation/ReasonSheet';
 import { CategoryBadge } from '@/components/opportunities/CategoryBadge';
-import { Badge, Button, ButtonRow, Card, ListRow, Notice } from '@/components/ui';
+import { Badge, Button, ButtonRow, Card, type IconName, ListRow, Notice } from '@/components/ui';
 import { useLanguage } from '@/hooks/language/useLanguage';
 import { applyModerationChange } from '@/hooks/moderation/moderationQueries';
 import { formatRelativeTime } from '@/utils/dateFormat';
 
-import { REPORT_REASON_ICONS } from './reportReasonIcons';
+const REPORT_REASON_ICONS: Record<ReportReason, IconName> = {
+  fake: 'gpp-bad',
+  expired: 'event-busy',
+  wrong_info: 'error-outline',
+  other: 'more-horiz',
+};
 
 export function ReportGroupCard({ group }: { group: ReportGroup }): ReactElement {
   const { t } = useTranslation(['reports', 'moderation']);

@@ -9,8 +9,6 @@ import { createTextSchema } from '@/hooks/moderation/textSchema';
 import { useSheetForm } from '@/hooks/moderation/useSheetForm';
 import { showToast } from '@/utils/toast';
 
-import { REPORT_REASON_ICONS } from './reportReasonIcons';
-
 const REPORT_REASONS = ReportReasonSchema.enum;
 const MAX_NOTE_LENGTH = ReportCreateSchema.properties.note.anyOf[0].maxLength;
 
@@ -48,11 +46,7 @@ export function ReportSheet({ opportunityId, isOpen, onClose }: ReportSheetProps
         control={form.control}
         name="reason"
         label={t('reason')}
-        options={REPORT_REASONS.map((value) => ({
-          value,
-          label: t(`reasons.${value}`),
-          icon: REPORT_REASON_ICONS[value],
-        }))}
+        options={REPORT_REASONS.map((value) => ({ value, label: t(`reasons.${value}`) }))}
       />
       <FormTextField
         control={form.control}

@@ -4,7 +4,6 @@ import {
   type OpportunityRejection,
   type OpportunityReview,
 } from '@/api/generated';
-import { invalidateOpportunities } from '@/hooks/opportunities/invalidateOpportunities';
 import { invalidateSubmissions } from '@/hooks/submissions/submissionQueries';
 
 import {
@@ -20,9 +19,9 @@ async function sendDecision(id: string, request: Promise<{ data: unknown }>): Pr
   void invalidateSubmissions();
 }
 
-export async function approveReview({ id, version }: OpportunityReview): Promise<void> {
-  await sendDecision(id, approveOpportunity({ path: { id }, body: { version } }));
-  invalidateOpportunities();
+/** The caller refreshes the public lists. */
+export function approveReview({ id, version }: OpportunityReview): Promise<void> {
+  return sendDecision(id, approveOpportunity({ path: { id }, body: { version } }));
 }
 
 export function rejectReview(

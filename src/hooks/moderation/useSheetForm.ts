@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { hasErrorStatus } from '@/api/ApiError';
 import { applyFieldErrors } from '@/api/applyFieldErrors';
-import { useOnlineGuard } from '@/hooks/data/useOnlineGuard';
+
+import { useModerationAction } from './useModerationAction';
 
 interface SheetFormOptions<TValues extends FieldValues> {
   schema: z.ZodType<TValues, TValues>;
@@ -31,25 +31,19 @@ export function useSheetForm<TValues extends FieldValues>({
   onSuccess,
   onClose,
 }: SheetFormOptions<TValues>): SheetForm<TValues> {
-  const runIfOnline = useOnlineGuard();
   const form = useForm<TValues>({ defaultValues, resolver: zodResolver(schema) });
-  const { mutate, isPending } = useMutation({
-    mutationFn: send,
+  const { run, isPending } = useModerationAction({
+    send,
+    onSuccess: () => {
+      form.reset();
+      onClose();
+      onSuccess?.();
+    },
     onError: (error) => {
       applyFieldErrors(error, form, { namespace });
       if (hasErrorStatus(error, 409)) onClose();
     },
   });
 
-  function handleSuccess(): void {
-    form.reset();
-    onClose();
-    onSuccess?.();
-  }
-
-  const handleSubmit = form.handleSubmit((values) =>
-    runIfOnline(() => mutate(values, { onSuccess: handleSuccess })),
-  );
-
-  return { form, submit: () => void handleSubmit(), isPending };
+  return { form, submit: () => void form.handleSubmit(run)(), isPending };
 }

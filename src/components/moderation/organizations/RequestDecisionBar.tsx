@@ -11,9 +11,11 @@ import { showToast } from '@/utils/toast';
 export function RequestDecisionBar({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('moderation');
   const [isDeclining, setIsDeclining] = useState(false);
-  const approval = useModerationAction(async () => {
-    await applyModerationChange(approveOrganization({ path: { id } }));
-    showToast({ tone: 'success', message: t('organizations.approved') });
+  const approval = useModerationAction({
+    send: async () => {
+      await applyModerationChange(approveOrganization({ path: { id } }));
+      showToast({ tone: 'success', message: t('organizations.approved') });
+    },
   });
 
   return (
@@ -25,7 +27,11 @@ export function RequestDecisionBar({ id }: { id: string }): ReactElement {
           disabled={approval.isPending}
           onPress={() => setIsDeclining(true)}
         />
-        <Button label={t('review.approve')} isLoading={approval.isPending} onPress={approval.run} />
+        <Button
+          label={t('review.approve')}
+          isLoading={approval.isPending}
+          onPress={() => approval.run()}
+        />
       </ButtonRow>
       <ReasonSheet
         isOpen={isDeclining}

@@ -9,6 +9,7 @@ import { layoutStyles } from '@/components/moderation/layoutStyles';
 import { openReview } from '@/components/moderation/openReview';
 import { ChangeNotice } from '@/components/moderation/review/ChangeNotice';
 import { FlagNotice } from '@/components/moderation/review/FlagNotice';
+import { formatFlagTitle } from '@/components/moderation/review/formatFlagTitle';
 import { CategoryBadge } from '@/components/opportunities/CategoryBadge';
 import { DeadlineBadge } from '@/components/opportunities/DeadlineBadge';
 import { OrganizationName } from '@/components/opportunities/OrganizationName';
@@ -45,7 +46,7 @@ export function QueueCard({ review }: { review: OpportunityReview }): ReactEleme
     t(`opportunity:categories.${review.category}`),
     isEdit && t('queue.edited'),
     submitterLine,
-    ...flags.map((flag) => t(`flags.${flag.code}`)),
+    ...flags.map((flag) => formatFlagTitle(flag, t)),
     age,
   ];
 

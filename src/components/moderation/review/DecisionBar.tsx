@@ -20,12 +20,15 @@ interface DecisionBarProps {
   review: OpportunityReview;
   /** Approval would publish a poster that the moderator has not seen. */
   isAwaitingPoster: boolean;
+  /** Unlike `onDecided`, it is also called after the user has left the screen. */
+  onPublished: () => void;
   onDecided: () => void;
 }
 
 export function DecisionBar({
   review,
   isAwaitingPoster,
+  onPublished,
   onDecided,
 }: DecisionBarProps): ReactElement {
   const { t } = useTranslation('moderation');
@@ -41,10 +44,10 @@ export function DecisionBar({
     onDecided();
   }
 
-  const approval = useModerationAction(
-    () => approveReview(review),
-    () => handleDecision('approved'),
-  );
+  const approval = useModerationAction({
+    send: () => approveReview(review).then(onPublished),
+    onSuccess: () => handleDecision('approved'),
+  });
 
   return (
     <>
@@ -64,7 +67,7 @@ export function DecisionBar({
           label={t('review.approve')}
           disabled={!isApprovalEnabled}
           isLoading={approval.isPending}
-          onPress={approval.run}
+          onPress={() => approval.run()}
         />
       </ButtonRow>
       <RejectionSheet

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { Flag, FlagCode } from '@/api/generated';
 import { openReview } from '@/components/moderation/openReview';
+import { quoteText } from '@/components/moderation/quoteText';
 import { type IconName, Notice, Text } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useLanguage } from '@/hooks/language/useLanguage';
 import { useTheme } from '@/hooks/theme/useTheme';
 import { formatDate } from '@/utils/dateFormat';
 import { getToday } from '@/utils/dates';
+
+import { formatFlagTitle } from './formatFlagTitle';
 
 const COMPACT_LINE_COUNT = 2;
 
@@ -45,14 +48,14 @@ export function FlagNotice({ flag, isCompact = false }: FlagNoticeProps): ReactE
     <Notice
       icon={icon}
       tone={tone}
-      title={isCopyOfFake ? t('flags.copyOfFake') : t(`flags.${flag.code}`)}
+      title={formatFlagTitle(flag, t)}
       action={
         duplicate && !isCompact
           ? { label: t('flags.openDuplicate'), onPress: () => openReview(duplicate.id) }
           : undefined
       }
     >
-      <Text {...textProps}>{`“${matchedText}”`}</Text>
+      <Text {...textProps}>{quoteText(matchedText)}</Text>
       {duplicate && (
         <>
           {duplicate.title !== matchedText && (

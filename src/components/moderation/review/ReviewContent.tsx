@@ -19,9 +19,14 @@ import { SubmitterCard } from './SubmitterCard';
 interface ReviewContentProps {
   review: OpportunityReview;
   navigation: QueueNavigation;
+  onPublished: () => void;
 }
 
-export function ReviewContent({ review, navigation }: ReviewContentProps): ReactElement {
+export function ReviewContent({
+  review,
+  navigation,
+  onPublished,
+}: ReviewContentProps): ReactElement {
   const { t } = useTranslation('moderation');
   const [firstReview] = useState(review);
   const [loadedImageUrl, setLoadedImageUrl] = useState<string | null>(null);
@@ -41,6 +46,7 @@ export function ReviewContent({ review, navigation }: ReviewContentProps): React
           <DecisionBar
             review={review}
             isAwaitingPoster={imageUrl !== null && imageUrl !== loadedImageUrl}
+            onPublished={onPublished}
             onDecided={navigation.openNext}
           />
         ) : (

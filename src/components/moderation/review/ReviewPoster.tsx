@@ -3,8 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { POSTER_ASPECT_RATIO, PosterViewer } from '@/components/opportunities/PosterViewer';
+import { PosterViewer } from '@/components/opportunities/PosterViewer';
 import { Notice, Touchable } from '@/components/ui';
+import { POSTER_OUTPUT } from '@/constants/images';
 import { radius } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme/createStyles';
 import { useTheme } from '@/hooks/theme/useTheme';
@@ -49,7 +50,7 @@ export function ReviewPoster({ title, imageUrl, onLoad }: ReviewPosterProps): Re
       <Touchable
         accessibilityLabel={t('opportunity:poster.open')}
         onPress={() => setIsViewerOpen(true)}
-        style={[styles.frame, { aspectRatio: aspectRatio ?? POSTER_ASPECT_RATIO }]}
+        style={[styles.frame, { aspectRatio: aspectRatio ?? POSTER_OUTPUT.aspectRatio }]}
       >
         {aspectRatio === null && <ActivityIndicator aria-hidden color={colors.accent} />}
         <Image

@@ -72,6 +72,34 @@ test('approval opens the next item without downloading the queue again', async (
   ).toHaveLength(1);
 });
 
+test('a double tap on Approve sends one request', async () => {
+  const { server } = await openFirstReview([buildReview()]);
+  const button = await screen.findByRole('button', { name: 'Approve', disabled: false });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByText('The queue is clear');
+  expect(listPosts(server)).toHaveLength(1);
+});
+
+test('approvals sync the feed once, when the review closes', async () => {
+  const { server } = await openFirstReview([
+    buildReview(),
+    buildReview({ id: 'second', title: 'Second post' }),
+  ]);
+  const countSyncs = () =>
+    server.requests.filter(({ pathname }) => pathname === '/sync/manifest').length;
+  await waitFor(() => expect(countSyncs()).toBe(1));
+  await pressEnabledButton('Approve');
+  await screen.findByRole('heading', { name: 'Second post' });
+
+  await pressEnabledButton('Approve');
+
+  await screen.findByText('The queue is clear');
+  await waitFor(() => expect(countSyncs()).toBe(2));
+});
+
 test('the item after the last of a page comes from the next page', async () => {
   const reviews = Array.from({ length: 21 }, (_, index) =>
     buildReview({ id: `id-${index}`, title: `Field Officer ${index}` }),

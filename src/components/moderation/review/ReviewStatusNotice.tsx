@@ -8,13 +8,6 @@ import { useToday } from '@/hooks/dates/useToday';
 import { useLanguage } from '@/hooks/language/useLanguage';
 import { isOpen } from '@/utils/dates';
 
-const STATUS_TONES = {
-  live: 'success',
-  rejected: 'danger',
-  withdrawn: 'neutral',
-  archived: 'neutral',
-} as const;
-
 interface ReviewStatusNoticeProps {
   review: OpportunityReview;
   hasChanged: boolean;
@@ -34,7 +27,7 @@ export function ReviewStatusNotice({
     return (
       <Notice
         role="alert"
-        tone={STATUS_TONES[status]}
+        tone="neutral"
         title={archiveReason ? t(`archive.${archiveReason}.done`) : t(`review.outcomes.${status}`)}
         message={
           rejectReason ? translateRejectReason(rejectReason, rejectReasonCode, language) : undefined
