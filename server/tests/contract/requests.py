@@ -121,7 +121,7 @@ def _build_opportunity_requests(rows):
         "GET /moderation/opportunities/{id}": Request(pending),
         "POST /moderation/opportunities/{id}/approve": Request(pending, body={"version": 1}),
         "POST /moderation/opportunities/{id}/reject": Request(
-            pending, body=REASON | {"version": 1}
+            pending, body=REASON | {"version": 1, "reasonCode": "unverified"}
         ),
         "POST /moderation/opportunities/{id}/archive": Request(live, body={"reason": "fake"}),
         "POST /moderation/opportunities/{id}/dismiss-reports": Request(
