@@ -6,16 +6,28 @@ import { useOpenLink } from '@/hooks/links/useOpenLink';
 import { extractContactLinks, hasContactNotes } from '@/utils/contactLinks';
 
 import { ContactLinkRow } from './ContactLinkRow';
+import { getApplicationLink } from './getApplicationLink';
 import type { OpportunityContent } from './OpportunityContent';
 
-export function ApplicationSection({
-  opportunity: { howToApply, applyUrl, contact },
-}: {
+interface ApplicationSectionProps {
   opportunity: OpportunityContent;
-}): ReactElement {
+  /** Called when a row has opened the same link as the Apply button. */
+  onApplicationOpened?: () => void;
+}
+
+export function ApplicationSection({
+  opportunity,
+  onApplicationOpened,
+}: ApplicationSectionProps): ReactElement {
+  const { howToApply, applyUrl, contact } = opportunity;
   const { t } = useTranslation('opportunity');
   const openLink = useOpenLink();
   const contactLinks = extractContactLinks(contact ?? '');
+
+  async function handleOpen(url: string): Promise<void> {
+    const hasOpened = await openLink(url);
+    if (hasOpened && url === getApplicationLink(opportunity)?.url) onApplicationOpened?.();
+  }
 
   return (
     <>
@@ -30,7 +42,7 @@ export function ApplicationSection({
             <ContactLinkRow
               link={{ type: 'web', label: applyUrl, url: applyUrl }}
               caption={t('fields.applyUrl')}
-              onOpen={openLink}
+              onOpen={handleOpen}
             />
           ) : null}
         </SectionCard>
@@ -43,7 +55,7 @@ export function ApplicationSection({
             </Text>
           )}
           {contactLinks.map((link) => (
-            <ContactLinkRow key={link.url} link={link} onOpen={openLink} />
+            <ContactLinkRow key={link.url} link={link} onOpen={handleOpen} />
           ))}
         </SectionCard>
       ) : null}

@@ -15,6 +15,7 @@ import { TextSection } from './TextSection';
 interface OpportunityDetailBodyProps {
   opportunity: OpportunityContent;
   onOrganizationPress?: () => void;
+  onApplicationOpened?: () => void;
   /** Whether an opportunity without a poster gets its category's cover. */
   hasCategoryCover?: boolean;
   /** Placed between the overview and the text sections. */
@@ -24,6 +25,7 @@ interface OpportunityDetailBodyProps {
 export function OpportunityDetailBody({
   opportunity,
   onOrganizationPress,
+  onApplicationOpened,
   hasCategoryCover = true,
   children,
 }: OpportunityDetailBodyProps): ReactElement {
@@ -49,7 +51,7 @@ export function OpportunityDetailBody({
       <TextSection title={t('fields.description')} text={opportunity.description} />
       <TextSection title={t('fields.eligibility')} text={opportunity.eligibility} />
       <TextSection title={t('fields.benefits')} text={opportunity.benefits} />
-      <ApplicationSection opportunity={opportunity} />
+      <ApplicationSection opportunity={opportunity} onApplicationOpened={onApplicationOpened} />
       {tags.length > 0 && (
         <SectionCard title={t('fields.tags')}>
           <View style={styles.tags}>
