@@ -34,3 +34,18 @@ test('reports no date when it is dismissed', () => {
 
   expect(onChange).not.toHaveBeenCalled();
 });
+
+test('new callbacks do not change the handler of the open picker', () => {
+  const { onChange: initialHandler } = renderPicker().picker.props;
+
+  screen.rerender(
+    <DatePicker
+      accessibilityLabel="Deadline"
+      value="2030-03-15"
+      onChange={jest.fn()}
+      onClose={jest.fn()}
+    />,
+  );
+
+  expect(screen.getByLabelText('Deadline').props.onChange).toBe(initialHandler);
+});

@@ -1,6 +1,6 @@
 import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 /** Every date is a `YYYY-MM-DD` string. */
@@ -32,10 +32,19 @@ export function DatePicker({
 }: DatePickerProps): ReactElement {
   const initialDate = parseLocalDate(value ?? maximumDate) ?? moment().startOf('day').toDate();
 
-  function handleChange(event: DateTimePickerEvent, date?: Date): void {
-    if (Platform.OS === 'android') onClose();
-    if (event.type === 'set' && date) onChange(moment(date).locale('en').format(dateFormat));
-  }
+  const callbacksRef = useRef({ onChange, onClose });
+  useEffect(() => {
+    callbacksRef.current = { onChange, onClose };
+  });
+
+  // Android's dialog jumps back to `value` whenever this function's identity changes.
+  const handleChange = useCallback((event: DateTimePickerEvent, date?: Date): void => {
+    const callbacks = callbacksRef.current;
+    if (Platform.OS === 'android') callbacks.onClose();
+    if (event.type === 'set' && date) {
+      callbacks.onChange(moment(date).locale('en').format(dateFormat));
+    }
+  }, []);
 
   return (
     <DateTimePicker

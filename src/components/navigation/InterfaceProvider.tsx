@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -6,11 +5,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from '@/components/ui';
+import { useNativeColorScheme } from '@/hooks/theme/useNativeColorScheme';
 import { useTheme } from '@/hooks/theme/useTheme';
+
+import { SheetHost } from './SheetHost';
 
 /** Gestures, keyboard and theme. Sheets are drawn above `children`, and toasts above sheets. */
 export function InterfaceProvider({ children }: PropsWithChildren): ReactElement {
   const { scheme, colors } = useTheme();
+  useNativeColorScheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const navigationTheme = {
     ...baseTheme,
@@ -22,7 +25,7 @@ export function InterfaceProvider({ children }: PropsWithChildren): ReactElement
       <KeyboardProvider>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetHost>{children}</SheetHost>
           <ToastHost />
         </ThemeProvider>
       </KeyboardProvider>

@@ -6,28 +6,15 @@ import { createStyles } from '@/hooks/theme/createStyles';
 
 interface FieldBoxProps {
   hasError: boolean;
-  isHighlighted?: boolean;
   isFocused?: boolean;
   children: ReactNode;
 }
 
 /** The outline of a text or select field. */
-export function FieldBox({
-  hasError,
-  isHighlighted,
-  isFocused,
-  children,
-}: FieldBoxProps): ReactElement {
+export function FieldBox({ hasError, isFocused, children }: FieldBoxProps): ReactElement {
   const styles = useStyles();
   return (
-    <View
-      style={[
-        styles.box,
-        isHighlighted && styles.highlighted,
-        isFocused && styles.focused,
-        hasError && styles.invalid,
-      ]}
-    >
+    <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
       {children}
     </View>
   );
@@ -45,7 +32,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  highlighted: { borderColor: colors.warning, backgroundColor: colors.warningMuted },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
 }));

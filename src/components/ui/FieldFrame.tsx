@@ -13,6 +13,7 @@ import { spacing } from '@/constants/theme';
 
 import { FieldError } from './FieldError';
 import { FormScrollContext } from './FormScrollContext';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** What react-hook-form calls on the first invalid field. */
@@ -78,9 +79,12 @@ export function FieldFrame({
       {children}
       {error ? <FieldError message={error} /> : null}
       {isHighlighted && !error && (
-        <Text variant="secondary" weight="semibold" color="warning">
-          {t('field.checkThis')}
-        </Text>
+        <View style={styles.note}>
+          <Icon name="auto-fix-high" size={14} color="accent" />
+          <Text variant="caption" color="accent">
+            {t('field.checkThis')}
+          </Text>
+        </View>
       )}
       {hint && !error ? (
         <Text variant="secondary" color="textSecondary">
@@ -93,6 +97,7 @@ export function FieldFrame({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   counter: { flexShrink: 0, marginStart: 'auto' },
 });

@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: 112,
-    maxHeight: 240,
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },

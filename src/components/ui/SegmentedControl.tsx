@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { radius, spacing } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme/createStyles';
+import { useTheme } from '@/hooks/theme/useTheme';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import type { Option } from './Option';
@@ -22,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   ...fieldProps
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const selectedColor = useTheme().scheme === 'dark' ? 'onPrimary' : 'text';
 
   return (
     <FieldFrame {...fieldProps}>
@@ -38,7 +40,11 @@ export function SegmentedControl<Value extends string>({
               style={styles.target}
             >
               <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-                <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} align="center">
+                <Text
+                  variant="label"
+                  color={isSelected ? selectedColor : 'textSecondary'}
+                  align="center"
+                >
                   {option.label}
                 </Text>
               </View>
@@ -50,7 +56,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({ colors, shadows }) => ({
+const useStyles = createStyles(({ scheme, colors, shadows }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -65,5 +71,9 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.control - 3,
   },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selectedSegment: {
+    // The dark surface is darker than the track, and a shadow does not show on it.
+    backgroundColor: scheme === 'dark' ? colors.primary : colors.surface,
+    boxShadow: shadows.card,
+  },
 }));

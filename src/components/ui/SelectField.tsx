@@ -31,13 +31,13 @@ export function SelectField({
   ...fieldProps
 }: SelectFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { label, hint, error, isHighlighted } = fieldProps;
+  const { label, hint, error } = fieldProps;
   const displayText = valueLabel || (placeholder ?? t('field.select'));
   const isClearable = Boolean(valueLabel && onClear);
 
   return (
     <FieldFrame {...fieldProps}>
-      <FieldBox hasError={Boolean(error)} isHighlighted={isHighlighted}>
+      <FieldBox hasError={Boolean(error)}>
         <Touchable
           aria-label={label}
           aria-valuetext={displayText}

@@ -7,13 +7,14 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/navigation/useAndroidBack';
-import { createStyles } from '@/hooks/theme/createStyles';
 import { registerOpenSheet } from '@/stores/openSheets';
 import { hideToast } from '@/utils/toast';
 
+import { SheetBackground } from './SheetBackground';
 import { SheetContext } from './SheetContext';
+import { SheetHandle } from './SheetHandle';
 
 const FULL_SNAP_POINTS = ['100%'];
 
@@ -26,7 +27,6 @@ interface SheetModalProps {
 
 /** Presents the bottom sheet when it mounts and dismisses it when it unmounts. */
 export function SheetModal({ isFullHeight, onClose, children }: SheetModalProps): ReactElement {
-  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   useAndroidBack(true, () => onClose?.());
@@ -62,8 +62,8 @@ export function SheetModal({ isFullHeight, onClose, children }: SheetModalProps)
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       backdropComponent={onClose ? renderClosingBackdrop : renderBlockingBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
       <SheetContext value>{children}</SheetContext>
@@ -88,8 +88,3 @@ function renderBlockingBackdrop(props: BottomSheetBackdropProps): ReactElement {
     />
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  background: { borderRadius: radius.sheet, backgroundColor: colors.surface },
-  handle: { width: 36, backgroundColor: colors.controlOutline },
-}));

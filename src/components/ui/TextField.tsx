@@ -1,7 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { FieldBox } from './FieldBox';
-import { FieldFrame, type FieldProps } from './FieldFrame';
+import { FieldFrame, type FieldHandle, type FieldProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { Input, type InputProps } from './Input';
 
@@ -23,15 +23,23 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef<FieldHandle>(null);
+  const inputRef = useRef<FieldHandle>(null);
+  // Focusing an input that already has the focus does not scroll, so the frame scrolls instead.
+  useImperativeHandle(ref, () => ({
+    focus: () => (isFocused ? frameRef : inputRef).current?.focus(),
+  }));
   const characterCount = Array.from(inputProps.value ?? '').length;
   const counter =
     characterLimit === undefined ? undefined : `${characterCount} / ${characterLimit}`;
 
   return (
     <FieldFrame
+      ref={frameRef}
       label={label}
       hint={hint}
       error={error}
@@ -39,9 +47,10 @@ export function TextField({
       isHighlighted={isHighlighted}
       counter={counter}
     >
-      <FieldBox hasError={Boolean(error)} isHighlighted={isHighlighted} isFocused={isFocused}>
+      <FieldBox hasError={Boolean(error)} isFocused={isFocused}>
         {icon && <Icon name={icon} size={20} color="textSecondary" />}
         <Input
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={error ?? hint}
           {...inputProps}

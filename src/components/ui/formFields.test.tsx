@@ -25,6 +25,10 @@ function ExampleForm({ onSubmit }: { onSubmit: (values: object) => void }) {
       <FormOptionField control={control} name="level" label="Level" options={levels} />
       <Button label="Send" onPress={() => handleSubmit((values) => onSubmit(values))()} />
       <Button
+        label="Refuse title"
+        onPress={() => setError('title', { message: 'Too short' }, { shouldFocus: true })}
+      />
+      <Button
         label="Refuse"
         onPress={() => setError('deadline', { message: 'Too early' }, { shouldFocus: true })}
       />
@@ -106,6 +110,15 @@ test('a focused error scrolls to its field', async () => {
   const { scrollToField } = await renderForm();
 
   await pressButton('Refuse');
+
+  expect(scrollToField).toHaveBeenCalledTimes(1);
+});
+
+test('an error in the text field that has the focus scrolls to it', async () => {
+  const { scrollToField } = await renderForm();
+  fireEvent(screen.getByLabelText('Title'), 'focus');
+
+  await pressButton('Refuse title');
 
   expect(scrollToField).toHaveBeenCalledTimes(1);
 });
