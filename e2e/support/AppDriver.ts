@@ -31,6 +31,14 @@ export class AppDriver {
     return subject;
   }
 
+  /** Simulates the phone's text size setting. Takes effect at the next `open`. */
+  async setFontScale(fontScale: number): Promise<void> {
+    await this.page.addInitScript(
+      (value) => localStorage.setItem('dareecha.dev.fontScale', value),
+      String(fontScale),
+    );
+  }
+
   async open(path: string): Promise<void> {
     const { previewUrl } = getStackUrls();
     if (this.pendingSession) {

@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
 
-import { Chip, type Option } from '@/components/ui';
+import { Chip, ChipRow, type Option } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
 interface FilterChipsProps<Value extends string> {
@@ -16,48 +16,38 @@ export function FilterChips<Value extends string>({
   value,
   onChange,
 }: FilterChipsProps<Value>): ReactElement {
-  const listRef = useRef<FlatList<Option<Value>>>(null);
-  const [contentWidth, setContentWidth] = useState(0);
-  const selectedIndex = options.findIndex((option) => option.value === value);
+  const { width: rowWidth } = useWindowDimensions();
+  const rowRef = useRef<ScrollView>(null);
+  // Layouts and scroll offsets are both measured from the left, also in a right-to-left layout.
+  const chipCenters = useRef(new Map<Value, number>());
 
-  useEffect(() => {
-    if (contentWidth === 0 || selectedIndex < 0) return undefined;
-    // The chips report their layout after the list reports its content size.
-    const frameId = requestAnimationFrame(() =>
-      listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 }),
-    );
-    return () => cancelAnimationFrame(frameId);
-  }, [contentWidth, selectedIndex]);
+  function scrollToSelectedChip(): void {
+    const center = chipCenters.current.get(value);
+    if (center !== undefined) rowRef.current?.scrollTo({ x: Math.max(0, center - rowWidth / 2) });
+  }
+
+  const handleValueChange = useEffectEvent(scrollToSelectedChip);
+  useEffect(() => handleValueChange(), [value]);
 
   return (
-    <FlatList
-      ref={listRef}
-      horizontal
-      data={options}
-      extraData={value}
-      keyExtractor={(option) => option.value}
-      renderItem={({ item }) => (
+    <ChipRow ref={rowRef} style={styles.row}>
+      {options.map((option) => (
         <Chip
-          label={item.label}
-          icon={item.icon}
-          isSelected={item.value === value}
-          onPress={() => onChange(item.value)}
+          key={option.value}
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent: { layout } }) => {
+            chipCenters.current.set(option.value, layout.x + layout.width / 2);
+            if (option.value === value) scrollToSelectedChip();
+          }}
         />
-      )}
-      initialNumToRender={options.length}
-      onContentSizeChange={setContentWidth}
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        listRef.current?.scrollToOffset({ offset: index * averageItemLength })
-      }
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+      ))}
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 0, marginBottom: spacing.xs },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { marginBottom: spacing.xs },
 });

@@ -8,7 +8,7 @@ import { showToast } from '@/utils/toast';
 interface OfflineStateProps {
   title?: string;
   message?: string;
-  /** Called if Try again finds a connection. Active queries also refetch by themselves. */
+  /** Called if Retry finds a connection. Active queries also refetch by themselves. */
   onRetry?: () => void;
 }
 

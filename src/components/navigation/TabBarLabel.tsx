@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/ui';
 
-// Five labels share one row, so they grow less than the user's text size.
+// Five labels share one row, so they grow less than the user's text size, and not at all on a
+// narrow phone.
 const MAX_FONT_SCALE = 1.2;
+const MIN_SCALABLE_WIDTH = 360;
 
 interface TabBarLabelProps {
   label: string;
@@ -11,6 +14,8 @@ interface TabBarLabelProps {
 }
 
 export function TabBarLabel({ label, isSelected = false }: TabBarLabelProps): ReactElement {
+  const { width } = useWindowDimensions();
+
   return (
     <Text
       variant="tabLabel"
@@ -18,7 +23,7 @@ export function TabBarLabel({ label, isSelected = false }: TabBarLabelProps): Re
       color={isSelected ? 'accent' : 'textSecondary'}
       align="center"
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={width < MIN_SCALABLE_WIDTH ? 1 : MAX_FONT_SCALE}
     >
       {label}
     </Text>

@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 10,
-    borderRadius: radius.round,
+    borderRadius: radius.card,
   },
 });

@@ -10,7 +10,7 @@ interface ButtonRowProps {
 /** Lays buttons side by side, and wraps them when their labels do not fit. */
 export function ButtonRow({ children, stretch = 'all' }: ButtonRowProps): ReactElement {
   const buttons = Children.toArray(children);
-  const leadingStyle = stretch === 'all' && styles.equal;
+  const leadingStyle = stretch === 'all' ? styles.equal : styles.leading;
   const lastStyle = stretch === 'all' ? styles.equal : styles.main;
 
   return (
@@ -27,5 +27,7 @@ export function ButtonRow({ children, stretch = 'all' }: ButtonRowProps): ReactE
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   equal: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-  main: { flexGrow: 1, flexBasis: '50%' },
+  // A leading button grows only when it has a line to itself.
+  leading: { flexGrow: 1, maxWidth: '100%' },
+  main: { flexGrow: 1000, minWidth: '50%', maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { radius, sizes } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme/createStyles';
 
 import { Icon, type IconName } from './Icon';
@@ -53,7 +53,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 13,
-    borderRadius: radius.round,
+    borderRadius: sizes.chip / 2,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,10 +1,14 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
+interface ChipRowProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
 /** One horizontally scrolling line of chips; spans the screen and includes its side margins. */
-export function ChipRow({ style, ...scrollProps }: ScrollViewProps): ReactElement {
+export function ChipRow({ style, ...scrollProps }: ChipRowProps): ReactElement {
   return (
     <ScrollView
       horizontal

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/theme/useIsTextLarge';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -29,11 +30,12 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const isPressable = touchableProps.onPress !== undefined;
   const chevron = isPressable && <Icon name="chevron-right" size={22} color="textSecondary" />;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isTextLarge && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.labels}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

@@ -35,7 +35,10 @@ export function Notice({
   const { foreground, background } = useTheme().tones[tone];
 
   return (
-    <View {...viewProps} style={[styles.notice, { backgroundColor: background }, style]}>
+    <View
+      {...viewProps}
+      style={[styles.notice, action && styles.withAction, { backgroundColor: background }, style]}
+    >
       <Icon name={icon} size={20} tint={foreground} />
       <View style={styles.content}>
         {title ? (
@@ -72,11 +75,12 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.control,
   },
+  withAction: { paddingBottom: 2 },
   content: { flex: 1 },
   action: {
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: -spacing.sm,
+    paddingVertical: spacing.xs,
   },
 });

@@ -34,7 +34,7 @@ export function StackHeader({
       />
       <View style={styles.title}>
         {title ? (
-          <Text variant="cardTitle" role="heading" align="center" numberOfLines={2}>
+          <Text variant="cardTitle" role="heading" align="center" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
         ) : null}

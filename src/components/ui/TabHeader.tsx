@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/theme/useIsTextLarge';
 
 import { Logo } from './Logo';
 import { Text } from './Text';
@@ -13,14 +14,16 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, hasLogo = false, actions }: TabHeaderProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <View style={styles.header}>
       <View style={styles.title}>
-        {hasLogo && <Logo size={32} />}
+        {hasLogo && !isTextLarge && <Logo size={32} />}
         <Text
           variant={hasLogo ? 'title' : 'screenTitle'}
           role="heading"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.2}
         >
           {title}
         </Text>

@@ -40,3 +40,9 @@ test('the dark preference overrides the system scheme', () => {
 
   expect(screen.getByText('Quetta')).toHaveStyle({ color: '#F1F5F9' });
 });
+
+test('aria-live sets the native live region', () => {
+  render(<Text aria-live="polite">3 results</Text>);
+
+  expect(screen.getByText('3 results')).toHaveProp('accessibilityLiveRegion', 'polite');
+});

@@ -8,11 +8,14 @@ import {
 } from 'react-native';
 
 import type { Direction } from '@/constants/languages';
-import type { ColorName, FontWeight, TextVariant } from '@/constants/theme';
+import { typography, type ColorName, type FontWeight, type TextVariant } from '@/constants/theme';
 import { useLayoutDirection } from '@/hooks/language/useLanguage';
 import { useTheme } from '@/hooks/theme/useTheme';
 import { getFontStyle } from '@/utils/fontStyle';
 import { getDirectionMark, getTextDirection } from '@/utils/textDirection';
+
+// Body text can double. Headings stop at the same size, so that a long word still fits a line.
+const MAX_SCALED_FONT_SIZE = 32;
 
 /** `start` and `end` follow the interface; `content` follows the text's own direction. */
 type Alignment = 'start' | 'end' | 'center' | 'content';
@@ -57,6 +60,7 @@ export function Text({
   selectable,
   align = selectable ? 'content' : 'start',
   isLeftToRight = false,
+  'aria-live': liveRegion,
   style,
   children,
   ...textProps
@@ -73,7 +77,14 @@ export function Text({
   };
 
   return (
-    <NativeText {...textProps} selectable={selectable} style={[styles.text, textStyle, style]}>
+    <NativeText
+      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / typography[variant].fontSize)}
+      {...textProps}
+      // Unlike View, the native Text does not translate `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
+      selectable={selectable}
+      style={[styles.text, textStyle, style]}
+    >
       {getDirectionMark(plainText, textDirection)}
       {children}
     </NativeText>
@@ -81,5 +92,5 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, includeFontPadding: false },
+  text: { flexShrink: 1, minWidth: 0, includeFontPadding: false },
 });
