@@ -1,4 +1,9 @@
-import axios, { AxiosError, type AxiosAdapter } from 'axios';
+import axios, {
+  AxiosError,
+  CanceledError,
+  type AxiosAdapter,
+  type GenericAbortSignal,
+} from 'axios';
 
 import type { FakeServer } from './createFakeServer';
 import type { HttpMethod } from './defineRoute';
@@ -12,11 +17,17 @@ function parseQuery(searchParams: URLSearchParams): Record<string, string | stri
   );
 }
 
+function rejectOnAbort(signal?: GenericAbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+  });
+}
+
 /** Returns an axios adapter that sends each request to `server` instead of the network. */
 export function createAxiosAdapter(server: FakeServer): AxiosAdapter {
   return async (config) => {
     const url = new URL(axios.getUri(config));
-    const { status, body } = await server.handleRequest({
+    const pendingResponse = server.handleRequest({
       method: (config.method ?? 'get').toUpperCase() as HttpMethod,
       pathname: url.pathname,
       query: parseQuery(url.searchParams),
@@ -25,6 +36,7 @@ export function createAxiosAdapter(server: FakeServer): AxiosAdapter {
         Object.entries(config.headers).map(([name, value]) => [name.toLowerCase(), String(value)]),
       ),
     });
+    const { status, body } = await Promise.race([pendingResponse, rejectOnAbort(config.signal)]);
 
     const response = { status, statusText: '', headers: {}, config, data: JSON.stringify(body) };
     if (config.validateStatus?.(status) ?? true) return response;

@@ -6,6 +6,7 @@ import { FakeDatePicker } from './FakeDatePicker';
 import { FakeQrScanner } from './FakeQrScanner';
 import { createFakeHaptics, type FakeHaptics } from './haptics';
 import { createFakeImagePicker, type FakeImagePicker } from './imagePicker';
+import { createFakeImageStore } from './imageStore';
 import { createFakeLayoutDirection, type FakeLayoutDirection } from './layoutDirection';
 import { createFakeLinkOpener, type FakeLinkOpener } from './linkOpener';
 import { createFakeLocalNotifications, type FakeLocalNotifications } from './localNotifications';
@@ -36,6 +37,7 @@ export function createFakeServices(apiUrl: string): FakeServices {
     clipboard: createFakeClipboard(),
     haptics: createFakeHaptics(),
     imagePicker: createFakeImagePicker(),
+    imageStore: createFakeImageStore(),
     layoutDirection: createFakeLayoutDirection(),
     linkOpener: createFakeLinkOpener(),
     localNotifications,

@@ -11,10 +11,6 @@ export interface FakeImagePicker extends ImagePicker {
   crops: CropRectangle[];
 }
 
-/** A 320 x 180 single-colour PNG, so that a real server accepts the upload. */
-const uploadBase64 =
-  'iVBORw0KGgoAAAANSUhEUgAAAUAAAAC0AQMAAADfKmdSAAAAA1BMVEUKfqTK6ouFAAAAHklEQVR42u3BMQEAAADCoPVPbQ0PoAAAAAAAAAB+DRzUAAG9+HBKAAAAAElFTkSuQmCC';
-
 export function createFakeImagePicker(): FakeImagePicker {
   const fake: FakeImagePicker = {
     pickResult: {
@@ -25,17 +21,9 @@ export function createFakeImagePicker(): FakeImagePicker {
     crops: [],
     pickImage: async () => fake.pickResult,
     getPendingImage: async () => fake.pendingImage,
-    async cropImage(_image, crop, maxWidth) {
+    async cropImage(_image, crop) {
       fake.crops.push(crop);
-      const width = Math.min(crop.width, maxWidth);
-      const height = Math.round((width * crop.height) / crop.width);
-      return { uri: 'file:///cropped.jpg', width, height };
-    },
-    async createUploadBody() {
-      const bytes = Uint8Array.from(atob(uploadBase64), (character) => character.charCodeAt(0));
-      const body = new FormData();
-      body.append('file', new Blob([bytes], { type: 'image/png' }), 'image.png');
-      return body;
+      return 'file:///cropped.png';
     },
   };
   return fake;

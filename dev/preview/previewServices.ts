@@ -5,6 +5,7 @@ import type { Services } from '@/services/Services';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { PreviewDatePicker } from './PreviewDatePicker';
+import { previewImageStore } from './previewImageStore';
 import { previewLayoutDirection } from './previewLayoutDirection';
 
 const sessionTokenKey = 'dareecha.dev.sessionToken';
@@ -23,6 +24,8 @@ if (localStorage.getItem('dareecha.dev.cameraPermission') === 'denied') {
 if (localStorage.getItem('dareecha.dev.notificationPermission') === 'denied') {
   fakeServices.localNotifications.permission = 'denied';
 }
+const isPhotoPermissionDenied = localStorage.getItem('dareecha.dev.photoPermission') === 'denied';
+fakeServices.imagePicker.pickResult = { status: 'denied' };
 
 /** The real services that work in a browser, and stand-ins for the others. */
 export const previewServices: Services = {
@@ -32,14 +35,8 @@ export const previewServices: Services = {
     getText: () => navigator.clipboard.readText(),
     setText: (text) => void navigator.clipboard.writeText(text),
   },
-  imagePicker: {
-    ...imagePicker,
-    async createUploadBody({ uri }) {
-      const body = new FormData();
-      body.append('file', await (await fetch(uri)).blob(), 'image.jpg');
-      return body;
-    },
-  },
+  imagePicker: isPhotoPermissionDenied ? fakeServices.imagePicker : imagePicker,
+  imageStore: previewImageStore,
   layoutDirection: previewLayoutDirection,
   linkOpener: {
     openUrl: async (url) => void window.open(url, '_blank', 'noopener'),

@@ -1,5 +1,6 @@
-import type { Submission } from '../../src/api/generated';
+import type { PageMyOrganization, Submission } from '../../src/api/generated';
 import { expect, test } from '../support/fixtures';
+import { pickImage } from '../support/pickImage';
 
 test.use({ timezoneId: 'America/Bogota' });
 
@@ -26,4 +27,21 @@ test('three saves on a UTC-5 phone leave the dates unchanged', async ({ page, ap
 
   const submission = await app.callApi(subject, 'GET', `/me/submissions/${id}`);
   expect(submission).toMatchObject({ ...dates, version: 4 });
+});
+
+test('a member uploads a logo', async ({ page, app, t }) => {
+  const getOrganization = async () =>
+    (await app.callApi<PageMyOrganization>('member', 'GET', '/me/organizations')).items[0];
+  const organization = await getOrganization();
+  await app.signIn('member');
+  await app.open(`/organizations/edit?id=${organization?.id}`);
+
+  await pickImage(page, new RegExp(`${t('images:add')}|${t('images:change')}`));
+  await page.getByRole('button', { name: t('images:crop.confirm') }).click();
+  await page.getByRole('button', { name: t('actions.save'), exact: true }).click();
+
+  await expect(page.getByText(t('organizations:edit.done'))).toBeVisible();
+  const logoUrl = (await getOrganization())?.logoUrl;
+  expect(logoUrl).not.toBe(organization?.logoUrl);
+  await expect(await page.request.get(String(logoUrl))).toBeOK();
 });

@@ -5,6 +5,7 @@ import type { Clipboard } from './clipboard';
 import type { DatePickerProps } from './DatePicker';
 import type { Haptics } from './haptics';
 import type { ImagePicker } from './imagePicker';
+import type { ImageStore } from './imageStore';
 import type { LayoutDirection } from './layoutDirection';
 import type { LinkOpener } from './linkOpener';
 import type { LocalNotifications } from './localNotifications';
@@ -23,6 +24,7 @@ export interface Services {
   clipboard: Clipboard;
   haptics: Haptics;
   imagePicker: ImagePicker;
+  imageStore: ImageStore;
   layoutDirection: LayoutDirection;
   linkOpener: LinkOpener;
   localNotifications: LocalNotifications;

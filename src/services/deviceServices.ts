@@ -6,6 +6,7 @@ import { clipboard } from './clipboard';
 import { DatePicker } from './DatePicker';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
+import { imageStore } from './imageStore';
 import { layoutDirection } from './layoutDirection';
 import { linkOpener } from './linkOpener';
 import { localNotifications } from './localNotifications';
@@ -25,6 +26,7 @@ export const deviceServices: Services = {
   clipboard,
   haptics,
   imagePicker,
+  imageStore,
   layoutDirection,
   linkOpener,
   localNotifications,

@@ -1,6 +1,8 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ExpoImagePicker from 'expo-image-picker';
 
+import type { ImageOutput } from '@/constants/images';
+
 export interface LocalImage {
   uri: string;
   width: number;
@@ -22,10 +24,8 @@ export interface ImagePicker {
   pickImage(): Promise<PickImageResult>;
   /** Returns the image that was picked while Android had destroyed the app's activity. */
   getPendingImage(): Promise<LocalImage | null>;
-  /** Crops, shrinks to at most `maxWidth` pixels and encodes as JPEG. */
-  cropImage(image: LocalImage, crop: CropRectangle, maxWidth: number): Promise<LocalImage>;
-  /** Builds a multipart body with the JPEG in its `file` field. */
-  createUploadBody(image: LocalImage): Promise<FormData>;
+  /** Crops, shrinks and encodes `image`, and returns the URI of a cache file. */
+  cropImage(image: LocalImage, crop: CropRectangle, output: ImageOutput): Promise<string>;
 }
 
 const jpegQuality = 0.8;
@@ -35,14 +35,22 @@ function getFirstImage(result: ExpoImagePicker.ImagePickerResult): LocalImage | 
   return asset ? { uri: asset.uri, width: asset.width, height: asset.height } : null;
 }
 
+/** Matches the library's permission errors and Android's "Permission Denial" exception. */
+function isPermissionError(error: unknown): boolean {
+  return error instanceof Error && /permission/i.test(error.message);
+}
+
 export const imagePicker: ImagePicker = {
   async pickImage() {
-    const permission = await ExpoImagePicker.requestMediaLibraryPermissionsAsync();
-    if (!permission.granted) return { status: 'denied' };
-
-    const result = await ExpoImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'] });
-    const image = getFirstImage(result);
-    return image ? { status: 'picked', image } : { status: 'cancelled' };
+    // The system picker grants access to the chosen photo only, so no permission is requested.
+    try {
+      const result = await ExpoImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'] });
+      const image = getFirstImage(result);
+      return image ? { status: 'picked', image } : { status: 'cancelled' };
+    } catch (error) {
+      if (isPermissionError(error)) return { status: 'denied' };
+      throw error;
+    }
   },
 
   async getPendingImage() {
@@ -50,22 +58,15 @@ export const imagePicker: ImagePicker = {
     return result && 'assets' in result ? getFirstImage(result) : null;
   },
 
-  async cropImage(image, crop, maxWidth) {
+  async cropImage(image, crop, { maxWidth, format }) {
     const renderedImage = await ImageManipulator.manipulate(image.uri)
       .crop(crop)
       .resize({ width: Math.min(Math.round(crop.width), maxWidth) })
       .renderAsync();
-    const { uri, width, height } = await renderedImage.saveAsync({
-      format: SaveFormat.JPEG,
+    const { uri } = await renderedImage.saveAsync({
+      format: format === 'png' ? SaveFormat.PNG : SaveFormat.JPEG,
       compress: jpegQuality,
     });
-    return { uri, width, height };
-  },
-
-  async createUploadBody({ uri }) {
-    const body = new FormData();
-    // React Native streams a file from this descriptor; the DOM typings only know Blob.
-    body.append('file', { uri, name: 'image.jpg', type: 'image/jpeg' } as unknown as Blob);
-    return body;
+    return uri;
   },
 };

@@ -5,7 +5,7 @@ import type { CropRectangle, LocalImage } from '@/services/imagePicker';
 export interface CropRequest {
   image: LocalImage;
   aspectRatio: number;
-  onCrop: (crop: CropRectangle) => void;
+  onCrop: (crop: CropRectangle) => Promise<void>;
 }
 
 /** Carries a picked image from an ImageField to the crop screen. */

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   acceptPostingRules,
+  addImage,
   fillSubmitForm,
   pressButton,
   typeText,
@@ -23,9 +24,7 @@ test('an image, an encoded link and a date are unchanged by an edit', async () =
   await launchApp({ url: '/submit', signedInAs: user });
   await fillSubmitForm({ title: randomUUID(), ...content });
   await acceptPostingRules();
-  await pressButton('Add an image');
-  await pressButton('Use this image');
-  await screen.findByRole('button', { name: 'Change image' });
+  await addImage();
   await pressButton('Send for review');
   await pressButton(/^Edit$/);
   const { imageId } = await getOnlySubmission(user);

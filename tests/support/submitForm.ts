@@ -9,16 +9,23 @@ export async function pressButton(name) {
 }
 
 export async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
 }
 
 export async function pickDate(label, date) {
   await pressButton(label);
-  fireEvent.changeText(screen.getByTestId('date-picker'), date);
+  await act(async () => fireEvent.changeText(screen.getByTestId('date-picker'), date));
 }
 
 export async function acceptPostingRules() {
   fireEvent.press(await screen.findByRole('checkbox', { name: 'I accept the posting rules' }));
+}
+
+export async function addImage() {
+  await pressButton('Add an image');
+  await pressButton('Use this image');
+  await screen.findByRole('button', { name: 'Change image' });
 }
 
 /** Fills every required field of the open Submit form. */

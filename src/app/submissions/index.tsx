@@ -15,7 +15,7 @@ export default function SubmissionsRoute(): ReactElement {
   const title = t(organizationId ? 'organizationListTitle' : 'listTitle');
 
   function openForm(): void {
-    router.push({ pathname: '/submit', params: organizationId ? { organizationId } : {} });
+    router.navigate({ pathname: '/submit', params: organizationId ? { organizationId } : {} });
   }
 
   if (!isSignedIn) {

@@ -5,13 +5,13 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { useLayoutDirection } from '@/hooks/language/useLanguage';
 import {
   moveFraming,
   zoomFraming,
   type CropBounds,
   type Framing,
 } from '@/hooks/images/cropGeometry';
+import { useLayoutDirection } from '@/hooks/language/useLanguage';
 
 const MOVE_STEP = 0.1;
 const ZOOM_STEP = 1.25;
@@ -43,7 +43,6 @@ export function CropControls({ bounds, framing }: CropControlsProps): ReactEleme
       {MOVES.map(({ name, icon, offset }) => (
         <IconButton
           key={name}
-          variant="outlined"
           icon={icon}
           label={t(`crop.${name}`)}
           onPress={() => framing.set(moveFraming(bounds, framing.get(), offset))}
@@ -52,7 +51,6 @@ export function CropControls({ bounds, framing }: CropControlsProps): ReactEleme
       {ZOOMS.map(({ name, icon, factor }) => (
         <IconButton
           key={name}
-          variant="outlined"
           icon={icon}
           label={t(`crop.${name}`)}
           onPress={() => framing.set(zoomFraming(bounds, framing.get(), factor))}

@@ -1,11 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Button, Screen, StackHeader, Text } from '@/components/ui';
+import { getCropRectangle, getInitialFraming } from '@/hooks/images/cropGeometry';
 import { useGoBack } from '@/hooks/navigation/useGoBack';
 import type { CropRequest } from '@/stores/cropRequest';
-import { getCropRectangle, getInitialFraming } from '@/hooks/images/cropGeometry';
 
 import { CropControls } from './CropControls';
 import { CropStage } from './CropStage';
@@ -15,10 +16,10 @@ export function CropScreen({ image, aspectRatio, onCrop }: CropRequest): ReactEl
   const goBack = useGoBack();
   const bounds = { width: image.width, height: image.height, aspectRatio };
   const framing = useSharedValue(getInitialFraming(bounds));
+  const { mutate, isIdle } = useMutation({ mutationFn: onCrop });
 
   function confirmCrop(): void {
-    onCrop(getCropRectangle(bounds, framing.get()));
-    goBack();
+    mutate(getCropRectangle(bounds, framing.get()), { onSuccess: goBack });
   }
 
   return (
@@ -30,7 +31,7 @@ export function CropScreen({ image, aspectRatio, onCrop }: CropRequest): ReactEl
             {t('crop.hint')}
           </Text>
           <CropControls bounds={bounds} framing={framing} />
-          <Button label={t('crop.confirm')} onPress={confirmCrop} />
+          <Button label={t('crop.confirm')} isLoading={!isIdle} onPress={confirmCrop} />
         </>
       }
     >

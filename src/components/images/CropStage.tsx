@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: brandColors.black,
   },
-  image: { position: 'absolute' },
+  // The server flattens transparency over white.
+  image: { position: 'absolute', backgroundColor: brandColors.white },
   scrim: { flex: 1, backgroundColor: brandColors.scrim },
   frameRow: { flexDirection: 'row' },
   frame: { borderWidth: 2, borderColor: brandColors.white },

@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ProgressBar, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import type { ImageUpload } from '@/hooks/images/useImageUpload';
 
-interface UploadProgressProps {
-  percent: number;
-  onCancel: () => void;
-}
-
-export function UploadProgress({ percent, onCancel }: UploadProgressProps): ReactElement {
+export function UploadProgress({ upload }: { upload: ImageUpload }): ReactElement | null {
   const { t } = useTranslation('images');
+  const { percent, cancel } = upload;
+  if (percent === null) return null;
   const label = t('uploading', { percent });
 
   return (
@@ -22,7 +20,7 @@ export function UploadProgress({ percent, onCancel }: UploadProgressProps): Reac
         </Text>
         <ProgressBar percent={percent} label={label} />
       </View>
-      <IconButton icon="close" label={t('cancelUpload')} onPress={onCancel} />
+      <IconButton icon="close" label={t('cancelUpload')} onPress={cancel} />
     </View>
   );
 }

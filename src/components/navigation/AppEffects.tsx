@@ -1,4 +1,5 @@
 import { useExpiredSessionRedirect } from '@/hooks/data/useExpiredSessionRedirect';
+import { useImageStoreCleanup } from '@/hooks/images/useImageStoreCleanup';
 import { useDeviceRegistration } from '@/hooks/notifications/useDeviceRegistration';
 import { useNotificationTaps } from '@/hooks/notifications/useNotificationTaps';
 import { usePushMessages } from '@/hooks/notifications/usePushMessages';
@@ -15,5 +16,6 @@ export function AppEffects(): null {
   useDeviceRegistration();
   usePushMessages();
   useNotificationTaps();
+  useImageStoreCleanup();
   return null;
 }

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Touchable } from '@/components/ui';
+import { POSTER_OUTPUT } from '@/constants/images';
 import { brandColors, radius, spacing } from '@/constants/theme';
 
 import { CategoryCover } from './CategoryCover';
 import type { OpportunityContent } from './OpportunityContent';
-import { POSTER_ASPECT_RATIO, PosterViewer } from './PosterViewer';
+import { PosterViewer } from './PosterViewer';
 
 /** Shows the thumbnail; the full image is downloaded only when the user opens it. */
 export function OpportunityCover({
@@ -53,7 +54,7 @@ export function OpportunityCover({
 }
 
 const styles = StyleSheet.create({
-  poster: { aspectRatio: POSTER_ASPECT_RATIO, borderRadius: radius.card, overflow: 'hidden' },
+  poster: { aspectRatio: POSTER_OUTPUT.aspectRatio, borderRadius: radius.card, overflow: 'hidden' },
   expandIcon: {
     position: 'absolute',
     bottom: spacing.sm,

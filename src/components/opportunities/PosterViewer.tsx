@@ -8,11 +8,10 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui';
+import { POSTER_OUTPUT } from '@/constants/images';
 import { brandColors, radius, spacing } from '@/constants/theme';
 
 import { usePosterZoom } from './usePosterZoom';
-
-export const POSTER_ASPECT_RATIO = 16 / 9;
 
 interface PosterViewerProps {
   title: string;
@@ -31,7 +30,7 @@ export function PosterViewer({
   const { t } = useTranslation(['opportunity', 'common']);
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  const [aspectRatio, setAspectRatio] = useState(POSTER_ASPECT_RATIO);
+  const [aspectRatio, setAspectRatio] = useState(POSTER_OUTPUT.aspectRatio);
   const width = Math.min(windowSize.width, windowSize.height * aspectRatio);
   const posterSize = { width, height: width / aspectRatio };
   const { gesture, animatedStyle, isZoomed, toggleZoom } = usePosterZoom(posterSize, windowSize);

@@ -18,19 +18,19 @@ export function MemberActions({ organization }: { organization: MyOrganization }
         <ListRow
           icon="add"
           title={t('member.post')}
-          onPress={() => router.push(`/submit?organizationId=${id}`)}
+          onPress={() => router.navigate(`/submit?organizationId=${id}`)}
         />
         <Divider />
         <ListRow
           icon="list-alt"
           title={t('member.submissions')}
-          onPress={() => router.push(`/submissions?organizationId=${id}`)}
+          onPress={() => router.navigate(`/submissions?organizationId=${id}`)}
         />
         <Divider />
         <ListRow
           icon="edit"
           title={t('member.edit')}
-          onPress={() => router.push(`/organizations/edit?id=${id}`)}
+          onPress={() => router.navigate(`/organizations/edit?id=${id}`)}
         />
         <Divider />
         <LeaveOrganizationRow organization={organization} />

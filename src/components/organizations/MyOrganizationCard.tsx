@@ -41,7 +41,7 @@ export function MyOrganizationCard({
     return (
       <Card
         accessibilityLabel={[name, statusLabel].join(t('opportunity:listSeparator'))}
-        onPress={() => router.push(`/organizations/${id}`)}
+        onPress={() => router.navigate(`/organizations/${id}`)}
         style={styles.card}
       >
         {summary}
@@ -60,7 +60,7 @@ export function MyOrganizationCard({
           size="small"
           icon="edit"
           label={t('mine.requestAgain')}
-          onPress={() => router.push(`/organizations/request?copyId=${id}`)}
+          onPress={() => router.navigate(`/organizations/request?copyId=${id}`)}
         />
       )}
       {status === 'hidden' && <LeaveOrganizationRow organization={organization} />}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { applyFieldErrors } from '@/api/applyFieldErrors';
 import type { MyOrganization } from '@/api/generated';
 import { ImageField } from '@/components/images/ImageField';
+import { UploadProgress } from '@/components/images/UploadProgress';
 import {
   Button,
   Card,
@@ -16,8 +17,11 @@ import {
   StackHeader,
   UnsavedChangesSheet,
 } from '@/components/ui';
+import { LOGO_OUTPUT } from '@/constants/images';
 import { useOnlineGuard } from '@/hooks/data/useOnlineGuard';
 import { useUnsavedChangesGuard } from '@/hooks/forms/useUnsavedChangesGuard';
+import { buildImageValue } from '@/hooks/images/imageValue';
+import { useImageUpload } from '@/hooks/images/useImageUpload';
 import { useGoBack } from '@/hooks/navigation/useGoBack';
 import { DESCRIPTION_LIMITS, editFormSchema } from '@/hooks/organizations/organizationFormSchemas';
 import { useUpdateOrganization } from '@/hooks/organizations/useOrganizationMutations';
@@ -28,7 +32,7 @@ import { OrganizationHeading } from './OrganizationHeading';
 type EditValues = z.infer<typeof editFormSchema>;
 
 function getInitialValues({ description, logoImageId, logoUrl }: MyOrganization): EditValues {
-  return { description, logo: logoImageId && logoUrl ? { id: logoImageId, url: logoUrl } : null };
+  return { description, logo: buildImageValue(logoImageId, logoUrl) };
 }
 
 export function OrganizationEditForm({
@@ -39,8 +43,8 @@ export function OrganizationEditForm({
   const { t } = useTranslation(['organizations', 'common']);
   const goBack = useGoBack();
   const runIfOnline = useOnlineGuard();
-  const { mutate, isPending } = useUpdateOrganization(organization.id);
-  const [isUploading, setIsUploading] = useState(false);
+  const upload = useImageUpload('logo');
+  const { mutate, isPending } = useUpdateOrganization(organization.id, upload);
   const form = useForm<EditValues>({
     defaultValues: getInitialValues(organization),
     resolver: zodResolver(editFormSchema),
@@ -51,17 +55,17 @@ export function OrganizationEditForm({
     fieldState: logoState,
   } = useController({ control, name: 'logo' });
   const { isDirty, defaultValues } = useFormState({ control });
-  const guard = useUnsavedChangesGuard(isDirty || isUploading);
+  const guard = useUnsavedChangesGuard(isDirty);
 
   function saveChanges(values: EditValues): void {
-    // An unchanged field is omitted, so that another member's edit of it survives.
-    const update = {
+    // A logo with an id is the one that the form started with.
+    const isSameLogo = values.logo ? 'id' in values.logo : !defaultValues?.logo;
+    const changes = {
       description:
         values.description === defaultValues?.description ? undefined : values.description,
-      logoImageId:
-        values.logo?.id === defaultValues?.logo?.id ? undefined : (values.logo?.id ?? null),
+      logo: isSameLogo ? undefined : values.logo,
     };
-    mutate(update, {
+    mutate(changes, {
       onSuccess: () => {
         guard.allowLeaving();
         goBack();
@@ -71,20 +75,23 @@ export function OrganizationEditForm({
         applyFieldErrors(error, form, {
           namespace: 'organizations',
           fieldNames: { logoImageId: 'logo' },
+          onRetry: saveForm,
         }),
     });
+  }
+
+  function saveForm(): void {
+    runIfOnline(form.handleSubmit(saveChanges));
   }
 
   return (
     <FormScreen
       header={<StackHeader title={t('edit.title')} />}
       footer={
-        <Button
-          label={t('common:actions.save')}
-          isLoading={isPending}
-          disabled={isUploading}
-          onPress={() => runIfOnline(() => void form.handleSubmit(saveChanges)())}
-        />
+        <>
+          <UploadProgress upload={upload} />
+          <Button label={t('common:actions.save')} isLoading={isPending} onPress={saveForm} />
+        </>
       }
     >
       <Card>
@@ -103,11 +110,10 @@ export function OrganizationEditForm({
           ref={logoRef}
           label={t('fields.logo')}
           isOptional
-          aspectRatio={1}
+          output={LOGO_OUTPUT}
           value={logo}
           error={logoState.error?.message}
           onChange={setLogo}
-          onUploadingChange={setIsUploading}
         />
       </SectionCard>
       <UnsavedChangesSheet guard={guard} />

@@ -52,20 +52,19 @@ export function OrganizationRequestForm({ original }: OrganizationRequestFormPro
         router.dismissTo('/organizations/mine');
         showToast({ tone: 'success', message: t('request.done') });
       },
-      onError: (error) => applyFieldErrors(error, form, { namespace: 'organizations' }),
+      onError: (error) =>
+        applyFieldErrors(error, form, { namespace: 'organizations', onRetry: sendForm }),
     });
+  }
+
+  function sendForm(): void {
+    runIfOnline(form.handleSubmit(sendRequest));
   }
 
   return (
     <FormScreen
       header={<StackHeader title={t('request.title')} />}
-      footer={
-        <Button
-          label={t('request.send')}
-          isLoading={isPending}
-          onPress={() => runIfOnline(() => void form.handleSubmit(sendRequest)())}
-        />
-      }
+      footer={<Button label={t('request.send')} isLoading={isPending} onPress={sendForm} />}
     >
       <Notice message={t('request.notice')} />
       <SectionCard title={t('request.section')}>

@@ -1,13 +1,14 @@
+import { screen } from '@testing-library/react-native';
+
+import type { MyOrganization } from '@/api/generated';
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
 import { createOrganizationRoutes } from '@dev/fakeServer/organizationRoutes';
-import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import type { MyOrganization } from '@/api/generated';
+import { createSubmissionRoutes } from '@dev/fakeServer/submissionRoutes';
 import { buildMyOrganization } from '@tests/factories/organization';
-import { goOffline } from '@tests/support/network';
+import { failRequests, goOffline } from '@tests/support/network';
 import { renderApp } from '@tests/support/renderApp';
+import { addImage, pressButton, typeText } from '@tests/support/submitForm';
 
 function launch(url: string, myOrganizations: MyOrganization[] = []) {
   return renderApp({
@@ -15,15 +16,11 @@ function launch(url: string, myOrganizations: MyOrganization[] = []) {
     signedInAs: 'user-1',
     routes: [
       ...createAuthRoutes({ id: 'user-1' }),
-      ...createProfileRoutes(),
+      ...createSubmissionRoutes(),
       ...createOpportunityRoutes([]),
       ...createOrganizationRoutes({ organizations: myOrganizations, myOrganizations }),
     ],
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an empty request marks all four fields', async () => {
@@ -36,7 +33,7 @@ test('an empty request marks all four fields', async () => {
 
 test('a request is blocked offline and keeps its text', async () => {
   await launch('/organizations/request');
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Hingol Forum');
+  await typeText('Name', 'Hingol Forum');
   await goOffline();
 
   await pressButton('Send for review');
@@ -59,14 +56,15 @@ test('a declined request shows its reason and can be sent again', async () => {
 
 test.each([
   [
-    'description',
-    () => fireEvent.changeText(screen.getByLabelText('Description'), 'Now also runs a library.'),
+    'new description',
+    () => typeText('Description', 'Now also runs a library.'),
     { description: 'Now also runs a library.' },
   ],
-  ['logo', () => pressButton('Remove image'), { logoImageId: null }],
-])('an edit of the %s sends only that field', async (_field, editField, expectedBody) => {
+  ['removed logo', () => pressButton('Remove image'), { logoImageId: null }],
+  ['new logo', () => pressButton('Remove image').then(addImage), { logoImageId: 'image-1' }],
+])('a %s sends only that field', async (_field, editField, expectedBody) => {
   const organization = buildMyOrganization({
-    logoImageId: 'image-1',
+    logoImageId: 'current-logo',
     logoUrl: 'https://example.org/logo.jpg',
   });
   const { server } = await launch(`/organizations/${organization.id}`, [organization]);
@@ -78,6 +76,19 @@ test.each([
 
   await screen.findByText('Changes saved.');
   expect(server.requests.find(({ method }) => method === 'PATCH')?.body).toEqual(expectedBody);
+});
+
+test('a request that timed out can be retried', async () => {
+  const organization = buildMyOrganization({ status: 'declined' });
+  await launch(`/organizations/request?copyId=${organization.id}`, [organization]);
+  const restoreNetwork = failRequests((_url, { method }) => method === 'post', { isTimeout: true });
+  await pressButton('Send for review');
+  await screen.findByRole('button', { name: 'Retry' });
+  restoreNetwork();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
 });
 
 test('a non-member cannot open the edit form', async () => {

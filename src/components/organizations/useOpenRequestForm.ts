@@ -4,5 +4,5 @@ import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
 
 export function useOpenRequestForm(): () => void {
   const requireSignIn = useRequireSignIn();
-  return () => requireSignIn('organization', () => router.push('/organizations/request'));
+  return () => requireSignIn('organization', () => router.navigate('/organizations/request'));
 }

@@ -32,7 +32,7 @@ export function SubmissionActions({
           variant="tonal"
           icon="edit"
           label={t(status === 'rejected' ? 'actions.resubmit' : 'actions.edit')}
-          onPress={() => router.push(`/submit?editId=${id}`)}
+          onPress={() => router.navigate(`/submit?editId=${id}`)}
         />
       ) : (
         <Button
@@ -40,7 +40,7 @@ export function SubmissionActions({
           variant="tonal"
           icon="replay"
           label={t('actions.postAgain')}
-          onPress={() => router.push(`/submit?copyId=${id}`)}
+          onPress={() => router.navigate(`/submit?copyId=${id}`)}
         />
       )}
       {canWithdraw && (
@@ -56,7 +56,7 @@ export function SubmissionActions({
           size={size}
           variant="secondary"
           label={t('actions.view')}
-          onPress={() => router.push(`/o/${id}`)}
+          onPress={() => router.navigate(`/o/${id}`)}
         />
       )}
     </ButtonRow>

@@ -29,7 +29,7 @@ export function SubmissionCard({ submission, onWithdraw }: SubmissionCardProps):
     <Card style={styles.card}>
       <Touchable
         aria-label={t('cardLabel', { title, status: t(`statuses.${status}`), summary })}
-        onPress={() => router.push(`/submissions/${id}`)}
+        onPress={() => router.navigate(`/submissions/${id}`)}
         style={styles.summary}
       >
         <View style={styles.badges}>

@@ -66,7 +66,7 @@ test('a withdrawn submission can be posted again', async () => {
 test('a listing removed as fake cannot be posted again', async () => {
   await renderList(buildSubmission({ status: 'archived', archiveReason: 'fake', canEdit: false }));
 
-  await screen.findByText('A moderator removed this listing as fake.');
+  await screen.findByText('A moderator removed this post as fake.');
 
   expect(screen.queryByRole('button', { name: 'Post again' })).toBeNull();
 });

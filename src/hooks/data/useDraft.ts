@@ -3,11 +3,12 @@ import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 import type { ZodType } from 'zod';
 
-import { getAccountStorageKey } from '@/stores/accountStorage';
+import { ACCOUNT_STORAGE_PREFIX, getAccountStorageKey } from '@/stores/accountStorage';
 import { useSessionStore, useUserId } from '@/stores/session';
-import { readJson, removeKeys, writeJson } from '@/utils/storage';
+import { listKeys, readJson, readText, removeKeys, writeJson } from '@/utils/storage';
 
 const SAVE_DELAY_MS = 400;
+const DRAFT_PREFIX = 'draft:';
 
 export interface Draft<TValues> {
   isLoaded: boolean;
@@ -17,10 +18,17 @@ export interface Draft<TValues> {
   clearDraft: () => Promise<void>;
 }
 
+/** Returns the JSON text of every draft on this phone. */
+export async function readAllDrafts(): Promise<string[]> {
+  const keys = await listKeys(ACCOUNT_STORAGE_PREFIX);
+  const drafts = await Promise.all(keys.filter((key) => key.includes(DRAFT_PREFIX)).map(readText));
+  return drafts.filter((draft) => draft !== null);
+}
+
 /** Form values that survive closing the app and are erased when the session ends. */
 export function useDraft<TValues>(name: string, schema: ZodType<TValues>): Draft<TValues> {
   const userId = useUserId();
-  const key = userId === null ? null : getAccountStorageKey(userId, `draft:${name}`);
+  const key = userId === null ? null : getAccountStorageKey(userId, DRAFT_PREFIX + name);
   const [loaded, setLoaded] = useState<{ key: string; draft: TValues | null } | null>(null);
   const readDraft = useEffectEvent((draftKey: string) => readJson(draftKey, schema));
   const writeDraft = useDebouncedCallback((ownerId: string, draftKey: string, values: TValues) => {

@@ -1,25 +1,26 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { ImageOutput } from '@/constants/images';
 import { useServices } from '@/contexts/ServicesContext';
 import type { CropRectangle, LocalImage } from '@/services/imagePicker';
 import { useCropRequestStore } from '@/stores/cropRequest';
 
-const MAX_UPLOAD_WIDTH = 1280;
+import type { ImageValue } from './imageValue';
 
-export type SelectionProblem = 'denied' | 'unreadable';
+type SelectionProblem = 'denied' | 'unreadable';
 
 interface ImageSelection {
   problem: SelectionProblem | null;
-  selectImage: () => Promise<void>;
+  selectImage: () => void;
 }
 
-/** Picks an image, opens the crop screen, and passes the cropped, shrunken JPEG to `onSelect`. */
+/** Picks an image, opens the crop screen, stores the result and passes it to `onSelect`. */
 export function useImageSelection(
-  aspectRatio: number,
-  onSelect: (image: LocalImage) => void,
+  output: ImageOutput,
+  onSelect: (image: ImageValue) => void,
 ): ImageSelection {
-  const { imagePicker } = useServices();
+  const { imagePicker, imageStore } = useServices();
   const [problem, setProblem] = useState<SelectionProblem | null>(null);
 
   function reportUnreadableImage(): void {
@@ -29,12 +30,13 @@ export function useImageSelection(
   function openCropScreen(image: LocalImage): void {
     // Android reports a size of zero or less for a file that it cannot decode.
     if (image.width <= 0 || image.height <= 0) return reportUnreadableImage();
-    const onCrop = (crop: CropRectangle): void =>
-      void imagePicker
-        .cropImage(image, crop, MAX_UPLOAD_WIDTH)
-        .then(onSelect, reportUnreadableImage);
-    useCropRequestStore.setState({ request: { image, aspectRatio, onCrop } });
-    router.push('/crop');
+    const onCrop = (crop: CropRectangle): Promise<void> =>
+      imagePicker
+        .cropImage(image, crop, output)
+        .then((uri) => imageStore.saveImage(uri))
+        .then((fileName) => onSelect({ fileName }), reportUnreadableImage);
+    useCropRequestStore.setState({ request: { image, aspectRatio: output.aspectRatio, onCrop } });
+    router.navigate('/crop');
   }
 
   const resumeSelection = useEffectEvent(() =>
@@ -44,9 +46,9 @@ export function useImageSelection(
   );
   useEffect(() => void resumeSelection(), []);
 
-  function selectImage(): Promise<void> {
+  function selectImage(): void {
     setProblem(null);
-    return imagePicker.pickImage().then((result) => {
+    void imagePicker.pickImage().then((result) => {
       if (result.status === 'denied') setProblem('denied');
       if (result.status === 'picked') openCropScreen(result.image);
     }, reportUnreadableImage);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { getFieldErrorMessage } from '@/api/errorMessages';
 import { OrganizationCreateSchema, OrganizationTypeSchema } from '@/api/generated/schemas.gen';
+import { imageValueSchema } from '@/hooks/images/imageValue';
 
 export const { name: NAME_LIMITS, description: DESCRIPTION_LIMITS } =
   OrganizationCreateSchema.properties;
@@ -43,5 +44,5 @@ export const requestFormSchema = z.object({
 
 export const editFormSchema = z.object({
   description: descriptionSchema,
-  logo: z.object({ id: z.string(), url: z.string() }).nullable(),
+  logo: imageValueSchema.nullable(),
 });

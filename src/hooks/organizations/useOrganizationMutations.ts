@@ -5,8 +5,9 @@ import {
   requestOrganization,
   updateOrganization,
   type OrganizationCreate,
-  type OrganizationUpdate,
 } from '@/api/generated';
+import type { ImageValue } from '@/hooks/images/imageValue';
+import type { ImageUpload } from '@/hooks/images/useImageUpload';
 import { invalidateOpportunities } from '@/hooks/opportunities/invalidateOpportunities';
 import { invalidateSubmissions } from '@/hooks/submissions/submissionQueries';
 
@@ -20,11 +21,24 @@ export function useRequestOrganization(): UseMutationResult<unknown, Error, Orga
   });
 }
 
+/** An undefined field keeps its value, so that another member's edit of it survives. */
+interface OrganizationChanges {
+  description?: string;
+  logo?: ImageValue | null;
+}
+
 export function useUpdateOrganization(
   id: string,
-): UseMutationResult<unknown, Error, OrganizationUpdate> {
+  upload: ImageUpload,
+): UseMutationResult<unknown, Error, OrganizationChanges> {
   return useMutation({
-    mutationFn: (body: OrganizationUpdate) => updateOrganization({ path: { id }, body }),
+    mutationFn: ({ description, logo }: OrganizationChanges) =>
+      upload.sendWithImage(logo ?? null, (imageId) =>
+        updateOrganization({
+          path: { id },
+          body: { description, logoImageId: logo === undefined ? undefined : imageId },
+        }),
+      ),
     onSuccess: () => {
       invalidateOpportunities();
       return invalidateOrganizations();

@@ -9,6 +9,7 @@ import {
   GenderSchema,
   ModeSchema,
 } from '@/api/generated/schemas.gen';
+import { buildImageValue, imageValueSchema } from '@/hooks/images/imageValue';
 import { isOpen } from '@/utils/dates';
 
 /** The form in any state of completion, as a draft stores it. */
@@ -37,7 +38,7 @@ export const draftSchema = z.object({
       hasOtherRequirements: z.boolean(),
     })
     .nullable(),
-  image: z.object({ id: z.string(), url: z.string() }).nullable(),
+  image: imageValueSchema.nullable(),
   organizationId: z.string().nullable(),
   acceptsPostingRules: z.boolean(),
   /** Filled from a pasted post and not changed since. */
@@ -84,14 +85,13 @@ export function buildEmptyValues(organizationId: string | null = null): FormValu
 }
 
 export function buildEditValues(submission: Submission): FormValues {
-  const { imageId, imageUrl } = submission;
   // Parsing drops the submission's other properties.
   return draftSchema.parse({
     ...buildEmptyValues(),
     ...submission,
     applyUrl: submission.applyUrl ?? '',
     contact: submission.contact ?? '',
-    image: imageId && imageUrl ? { id: imageId, url: imageUrl } : null,
+    image: buildImageValue(submission.imageId, submission.imageUrl),
   });
 }
 

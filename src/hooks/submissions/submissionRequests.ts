@@ -11,14 +11,17 @@ import {
 
 import type { ValidFormValues } from './formValues';
 
+/** The form's values once its image is on the server. */
+export type UploadedValues = ValidFormValues & { imageId: string | null };
+
 /** Text goes as typed: the server trims it and completes the link. */
-function buildContent(values: ValidFormValues): OpportunityCreate {
+function buildContent(values: UploadedValues): OpportunityCreate {
   const { image, acceptsPostingRules, highlightedFields, idempotencyKey, version, ...content } =
     values;
-  return { ...content, imageId: image?.id ?? null };
+  return content;
 }
 
-export async function createSubmission(values: ValidFormValues): Promise<Submission> {
+export async function createSubmission(values: UploadedValues): Promise<Submission> {
   const { data } = await createOpportunity({
     body: { ...buildContent(values), acceptsPostingRules: values.acceptsPostingRules },
     headers: { 'Idempotency-Key': values.idempotencyKey },
@@ -26,16 +29,13 @@ export async function createSubmission(values: ValidFormValues): Promise<Submiss
   return data;
 }
 
-export async function updateSubmission(id: string, values: ValidFormValues): Promise<Submission> {
+export async function updateSubmission(id: string, values: UploadedValues): Promise<Submission> {
   const body = { ...buildContent(values), version: values.version };
   return (await updateOpportunity({ path: { id }, body })).data;
 }
 
 /** Saves `values` over whatever version the server has now. */
-export async function overwriteSubmission(
-  id: string,
-  values: ValidFormValues,
-): Promise<Submission> {
+export async function overwriteSubmission(id: string, values: UploadedValues): Promise<Submission> {
   const { version } = (await getMySubmission({ path: { id } })).data;
   return updateSubmission(id, { ...values, version });
 }

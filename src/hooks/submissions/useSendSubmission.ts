@@ -8,6 +8,7 @@ import type { OpportunitySummary, Submission } from '@/api/generated';
 import { invalidateCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useNotificationPermission } from '@/hooks/data/useNotificationPermission';
 import { useOnlineGuard } from '@/hooks/data/useOnlineGuard';
+import { useImageUpload, type ImageUpload } from '@/hooks/images/useImageUpload';
 
 import type { SubmissionForm, ValidFormValues } from './formValues';
 import { handleSubmissionChange, invalidateSubmissions } from './submissionQueries';
@@ -16,6 +17,7 @@ import {
   findSimilarOpportunities,
   overwriteSubmission,
   updateSubmission,
+  type UploadedValues,
 } from './submissionRequests';
 
 /** Something that the user must confirm before the form is sent. */
@@ -31,8 +33,8 @@ interface SendOptions {
   form: SubmissionForm;
   /** The submission being edited; absent for a new one. */
   original?: Submission;
-  /** Runs before each attempt. */
-  onSending: (values: ValidFormValues) => void;
+  /** Runs before each attempt to create a submission. */
+  onCreating: (values: ValidFormValues) => void;
   /** Runs when the server has accepted the form, even if the screen has closed meanwhile. */
   onSaved: () => Promise<void>;
   /** Runs after `onSaved`, if the screen is still open. */
@@ -41,23 +43,30 @@ interface SendOptions {
 
 interface SendSubmission {
   isSending: boolean;
+  upload: ImageUpload;
   warning: SendWarning | null;
   send: () => void;
   confirmWarning: () => void;
   dismissWarning: () => void;
 }
 
-async function sendNew({ values, confirmedKind }: SendRequest): Promise<Submission | SendWarning> {
-  const opportunities = confirmedKind ? [] : await findSimilarOpportunities(values);
-  return opportunities.length > 0 ? { kind: 'duplicate', opportunities } : createSubmission(values);
+/** Runs before the upload, so that a user who backs out has spent no data on it. */
+async function findWarning(
+  values: ValidFormValues,
+  original?: Submission,
+): Promise<SendWarning | null> {
+  if (original) return original.status === 'live' ? { kind: 'live' } : null;
+  const opportunities = await findSimilarOpportunities(values);
+  return opportunities.length > 0 ? { kind: 'duplicate', opportunities } : null;
 }
 
-async function sendEdit(
-  original: Submission,
-  { values, confirmedKind }: SendRequest,
+async function saveValues(
+  values: UploadedValues,
+  original?: Submission,
+  confirmedKind?: SendWarning['kind'],
 ): Promise<Submission | SendWarning> {
+  if (!original) return createSubmission(values);
   if (confirmedKind === 'stale') return overwriteSubmission(original.id, values);
-  if (original.status === 'live' && !confirmedKind) return { kind: 'live' };
   return updateSubmission(original.id, values).catch((error: unknown) => {
     if (hasErrorCode(error, 'stale_version')) return { kind: 'stale' };
     throw error;
@@ -67,17 +76,23 @@ async function sendEdit(
 export function useSendSubmission({
   form,
   original,
-  onSending,
+  onCreating,
   onSaved,
   onFinished,
 }: SendOptions): SendSubmission {
   const runIfOnline = useOnlineGuard();
   const { requestPermission } = useNotificationPermission();
+  const upload = useImageUpload('image');
   const [warning, setWarning] = useState<SendWarning | null>(null);
   const mutation = useMutation({
-    mutationFn: (request: SendRequest) =>
-      original ? sendEdit(original, request) : sendNew(request),
-    onMutate: ({ values }) => onSending(values),
+    mutationFn: async ({ values, confirmedKind }: SendRequest) => {
+      if (!original) onCreating(values);
+      const foundWarning = confirmedKind ? null : await findWarning(values, original);
+      if (foundWarning) return foundWarning;
+      return upload.sendWithImage(values.image, (imageId) =>
+        saveValues({ ...values, imageId }, original, confirmedKind),
+      );
+    },
     onSuccess: async (result, { values }) => {
       if ('kind' in result) return;
       await onSaved();
@@ -118,6 +133,7 @@ export function useSendSubmission({
 
   return {
     isSending: mutation.isPending,
+    upload,
     warning,
     send: () => sendForm(),
     confirmWarning: () => sendForm(warning?.kind),

@@ -36,6 +36,11 @@ export function useSubmissionForm({
         highlightedFields.filter((field) => field !== name),
       );
     }
+    const { category, criteria } = form.getValues();
+    // Criteria that were added before the category get a job's default too.
+    if (name === 'category' && category === 'job' && criteria) {
+      form.setValue('criteria', { ...criteria, hasOtherRequirements: true });
+    }
     const dependentField = DEPENDENT_FIELDS[name];
     if (dependentField && form.getFieldState(dependentField).invalid) {
       void form.trigger(dependentField);

@@ -3,18 +3,14 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ImageField } from '@/components/images/ImageField';
-import { POSTER_ASPECT_RATIO } from '@/components/opportunities/PosterViewer';
 import { FormTagInput, SectionCard } from '@/components/ui';
+import { POSTER_OUTPUT } from '@/constants/images';
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '@/hooks/submissions/formLimits';
 
 import type { SectionProps } from './SectionProps';
 import { SubmissionTextField } from './SubmissionTextField';
 
-interface ExtrasSectionProps extends SectionProps {
-  onUploadingChange: (isUploading: boolean) => void;
-}
-
-export function ExtrasSection({ control, onUploadingChange }: ExtrasSectionProps): ReactElement {
+export function ExtrasSection({ control }: SectionProps): ReactElement {
   const { t } = useTranslation('submit');
 
   return (
@@ -36,12 +32,11 @@ export function ExtrasSection({ control, onUploadingChange }: ExtrasSectionProps
           <ImageField
             ref={ref}
             label={t('fields.image')}
-            aspectRatio={POSTER_ASPECT_RATIO}
+            output={POSTER_OUTPUT}
             value={value}
             error={fieldState.error?.message}
             isOptional
             onChange={onChange}
-            onUploadingChange={onUploadingChange}
           />
         )}
       />

@@ -6,6 +6,7 @@ import { EligibilityCard } from '@/components/eligibility/EligibilityCard';
 import { OpportunityDetailBody } from '@/components/opportunities/OpportunityDetailBody';
 import { Button, Sheet } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useImageUri } from '@/hooks/images/useImageUri';
 import type { ValidFormValues } from '@/hooks/submissions/formValues';
 import { usePostingOrganizations } from '@/hooks/submissions/usePostingOrganizations';
 import { createStyles } from '@/hooks/theme/createStyles';
@@ -19,6 +20,7 @@ export function PreviewSheet({ values, onClose }: PreviewSheetProps): ReactEleme
   const { t } = useTranslation('submit');
   const styles = useStyles();
   const organization = usePostingOrganizations().find(({ id }) => id === values.organizationId);
+  const imageUrl = useImageUri(values.image);
   const applyUrl = values.applyUrl.trim();
 
   return (
@@ -34,7 +36,7 @@ export function PreviewSheet({ values, onClose }: PreviewSheetProps): ReactEleme
           opportunity={{
             ...values,
             organization: organization ?? null,
-            imageUrl: values.image?.url ?? null,
+            imageUrl,
             applyUrl: applyUrl ? `https://${applyUrl.replace(/^https:\/\//i, '')}` : null,
             contact: values.contact.trim() || null,
           }}

@@ -22,7 +22,7 @@ export function SendWarningSheet({
 
   function openOpportunity(id: string): void {
     onClose();
-    router.push(`/o/${id}`);
+    router.navigate(`/o/${id}`);
   }
 
   return (

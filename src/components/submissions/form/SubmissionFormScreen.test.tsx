@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { addDays, getToday } from '@/utils/dates';
 import { defineRoute } from '@dev/fakeServer/defineRoute';
 import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { buildOpportunity } from '@tests/factories/opportunity';
@@ -112,6 +113,17 @@ test.each([
   expect(request.body.criteria.hasOtherRequirements).toBe(expectedValue);
 });
 
+test('criteria that were added before choosing Job get other requirements', async () => {
+  await renderSubmitForm();
+  fireEvent.press(await screen.findByRole('switch', { name: /^Add criteria/ }));
+
+  await fillSubmitForm();
+  await pressButton('Send for review');
+
+  const [request] = await waitForRequests('POST', '/opportunities');
+  expect(request.body.criteria.hasOtherRequirements).toBe(true);
+});
+
 test('a server field error appears on its field', async () => {
   const fieldErrors = [{ field: 'imageId', code: 'unknown_image', message: '' }];
   await sendFilledForm({ routes: [refuseSubmission(422, 'invalid_input', { fieldErrors })] });
@@ -122,7 +134,7 @@ test('a server field error appears on its field', async () => {
 test('the daily limit is explained', async () => {
   await sendFilledForm({ routes: [refuseSubmission(429, 'submission_quota_exceeded')] });
 
-  expect(await screen.findByText(/You've sent 10 listings today/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You've sent 10 posts today/)).toBeOnTheScreen();
 });
 
 test('a retry after a timeout and a restart sends the same Idempotency-Key', async () => {
@@ -137,7 +149,8 @@ test('a retry after a timeout and a restart sends the same Idempotency-Key', asy
   );
   const app = await sendFilledForm();
   await screen.findByRole('button', { name: 'Retry' });
-  await waitForDraft(firstKey);
+  // The deadline is filled last. An earlier, incomplete draft already has the key.
+  await waitForDraft(addDays(getToday(), 10));
   restoreNetwork();
 
   await app.restart({ url: '/submit' });

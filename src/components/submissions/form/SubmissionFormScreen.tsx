@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Submission } from '@/api/generated';
+import { UploadProgress } from '@/components/images/UploadProgress';
 import { Button, ButtonRow, FormScreen, Notice } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
@@ -46,7 +47,6 @@ export function SubmissionFormScreen({
   const isOffline = useIsOffline();
   const { data: user } = useCurrentUser();
   const needsPostingRules = !original && !user?.hasAcceptedPostingRules;
-  const [isUploading, setIsUploading] = useState(false);
   const [previewValues, setPreviewValues] = useState<ValidFormValues | null>(null);
   const form = useSubmissionForm({ initialValues, needsPostingRules, onChange });
   const { control } = form;
@@ -62,7 +62,7 @@ export function SubmissionFormScreen({
     form,
     original,
     // An unchanged copy has no draft yet, and its idempotency key must survive a restart.
-    onSending: onChange,
+    onCreating: onChange,
     onSaved,
     onFinished: closeForm,
   });
@@ -74,19 +74,17 @@ export function SubmissionFormScreen({
     setPreviewValues(form.getValues() as ValidFormValues);
   });
 
-  function sendForm(): void {
-    if (isUploading) showToast({ tone: 'warning', message: t('waitForUpload') });
-    else sender.send();
-  }
-
   return (
     <FormScreen
       header={<SubmitHeader isEditing={original !== undefined} />}
       footer={
-        <ButtonRow stretch="last">
-          <Button variant="secondary" label={t('preview')} onPress={() => void openPreview()} />
-          <Button label={t('send')} isLoading={sender.isSending} onPress={sendForm} />
-        </ButtonRow>
+        <>
+          <UploadProgress upload={sender.upload} />
+          <ButtonRow stretch="last">
+            <Button variant="secondary" label={t('preview')} onPress={() => void openPreview()} />
+            <Button label={t('send')} isLoading={sender.isSending} onPress={sender.send} />
+          </ButtonRow>
+        </>
       }
     >
       {isOffline && <Notice tone="warning" icon="cloud-off" message={t('offlineNotice')} />}
@@ -95,7 +93,7 @@ export function SubmissionFormScreen({
       <ScheduleSection control={control} />
       <ApplySection control={control} />
       <EligibilitySection control={control} />
-      <ExtrasSection control={control} onUploadingChange={setIsUploading} />
+      <ExtrasSection control={control} />
       {(original?.isOwn ?? true) && <OrganizationSection control={control} />}
       {needsPostingRules && <PostingRulesSection control={control} />}
       {previewValues && (

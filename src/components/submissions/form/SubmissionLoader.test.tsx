@@ -51,7 +51,7 @@ test('a withdrawn submission cannot be edited', async () => {
   const submission = buildSubmission({ status: 'withdrawn', canEdit: false });
   await renderSubmitForm({ url: editUrl, submissions: [submission] });
 
-  expect(await screen.findByText("This listing can't be edited")).toBeOnTheScreen();
+  expect(await screen.findByText("This post can't be edited")).toBeOnTheScreen();
 });
 
 test('posting an expired listing again keeps its text and asks for a deadline', async () => {
