@@ -7,6 +7,7 @@ import { Card, Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/language/useLanguage';
 import { createStyles } from '@/hooks/theme/createStyles';
+import { useIsTextLarge } from '@/hooks/theme/useIsTextLarge';
 import { getCityName } from '@/utils/locations';
 
 import { CategoryBadge } from './CategoryBadge';
@@ -45,6 +46,7 @@ export function OpportunityCard({
 }: OpportunityCardProps): ReactElement {
   const { t } = useTranslation('opportunity');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { id, title, category, organization, deadline } = opportunity;
   const { label: deadlineLabel, isClosed } = useDeadlineStatus(deadline, availability);
   const cityName = getCityName(opportunity.city, useLanguage());
@@ -67,13 +69,19 @@ export function OpportunityCard({
       onPress={onPress ?? (() => openOpportunity(id))}
       style={[styles.card, isClosed && styles.closed]}
     >
-      <View style={[styles.heading, action ? styles.besideAction : null]}>
+      <View
+        style={
+          isTextLarge
+            ? styles.stackedHeading
+            : [styles.heading, action ? styles.besideAction : null]
+        }
+      >
         <OrganizationAvatar organization={organization} category={category} isMuted={isClosed} />
-        <View style={styles.names}>
+        <View style={[styles.names, !isTextLarge && styles.besideAvatar]}>
           <Text
             variant="cardTitle"
             color={isClosed ? 'textSecondary' : 'text'}
-            numberOfLines={MAX_TITLE_LINE_COUNT}
+            numberOfLines={isTextLarge ? undefined : MAX_TITLE_LINE_COUNT}
           >
             {title}
           </Text>
@@ -107,7 +115,10 @@ const useStyles = createStyles(({ colors }) => ({
   },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   besideAction: { paddingEnd: spacing.xxxl },
-  names: { flex: 1, gap: 1 },
+  // Beside the avatar, a large title would break inside its words.
+  stackedHeading: { gap: spacing.sm },
+  names: { gap: 1 },
+  besideAvatar: { flex: 1 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,6 +5,7 @@ import { OrganizationAvatar } from '@/components/opportunities/OrganizationAvata
 import { OrganizationName } from '@/components/opportunities/OrganizationName';
 import { Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/theme/useIsTextLarge';
 import type { KnownOrganization } from '@/offline/knownOrganizations';
 
 import { useOrganizationCaption } from './useOrganizationCaption';
@@ -21,13 +22,14 @@ export function OrganizationHeading({
   organization,
   badge,
 }: OrganizationHeadingProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const caption = useOrganizationCaption(organization).join(' · ');
 
   return (
-    <View style={styles.heading}>
+    <View style={isTextLarge ? styles.stack : styles.heading}>
       <OrganizationAvatar organization={organization} size={HEADING_AVATAR_SIZE} />
-      <View style={styles.content}>
-        <View style={styles.names}>
+      <View style={isTextLarge ? styles.stack : styles.content}>
+        <View style={!isTextLarge && styles.names}>
           <OrganizationName organization={organization} variant="cardTitle" />
           {caption ? (
             <Text variant="secondary" color="textSecondary">
@@ -43,6 +45,8 @@ export function OrganizationHeading({
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // Beside the avatar, a large name would break inside its words.
+  stack: { alignItems: 'flex-start', gap: spacing.sm },
   content: {
     flex: 1,
     flexDirection: 'row',
