@@ -24,7 +24,7 @@ export default function ScanScreen(): ReactElement {
   function openProfile(publicCode: string): void {
     if (isOpeningProfile.current) return;
     isOpeningProfile.current = true;
-    router.push(`/p/${publicCode}`);
+    router.navigate(`/p/${publicCode}`);
   }
 
   function handleScan(text: string): void {

@@ -26,12 +26,12 @@ export default function MyIdScreen(): ReactElement {
       <IconButton
         icon="qr-code-scanner"
         label={t('scan.title')}
-        onPress={() => router.push('/scan')}
+        onPress={() => router.navigate('/scan')}
       />
       <IconButton
         icon="settings"
         label={t('myId.settings')}
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
     </>
   );

@@ -19,7 +19,7 @@ export default function ProfilePreviewScreen(): ReactElement {
           footer={
             <Button
               label={t('preview.change')}
-              onPress={() => router.push(getProfileSectionHref('visibility'))}
+              onPress={() => router.navigate(getProfileSectionHref('visibility'))}
             />
           }
         >

@@ -23,7 +23,7 @@ export default function SettingsScreen(): ReactElement {
           icon="info"
           title={t('about.title')}
           subtitle={t('about.hint')}
-          onPress={() => router.push('/settings/about')}
+          onPress={() => router.navigate('/settings/about')}
         />
       </Card>
     </ScrollScreen>

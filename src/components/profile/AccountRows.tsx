@@ -21,14 +21,14 @@ export function AccountRows(): ReactElement {
             ? t('myId.pendingCount', { count: pendingCount })
             : t('myId.submissionsHint')
         }
-        onPress={() => router.push('/submissions')}
+        onPress={() => router.navigate('/submissions')}
       />
       <Divider />
       <ListRow
         icon="apartment"
         title={t('myId.organizations')}
         subtitle={t('myId.organizationsHint')}
-        onPress={() => router.push('/organizations/mine')}
+        onPress={() => router.navigate('/organizations/mine')}
       />
       {user?.role === 'moderator' && (
         <>
@@ -37,7 +37,7 @@ export function AccountRows(): ReactElement {
             icon="shield"
             title={t('myId.moderation')}
             subtitle={t('myId.moderationHint')}
-            onPress={() => router.push('/moderation')}
+            onPress={() => router.navigate('/moderation')}
           />
         </>
       )}

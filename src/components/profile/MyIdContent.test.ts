@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProfile } from '@tests/factories/profile';
 import { goOffline } from '@tests/support/network';
@@ -13,6 +13,18 @@ test('a signed-out user can reach Settings', async () => {
   await pressButton('Settings');
 
   await waitFor(() => expect(getPathname()).toBe('/settings'));
+});
+
+test('a double tap opens onboarding once', async () => {
+  const { getPathname } = await renderProfileApp({ url: '/id' });
+  const createButton = await screen.findByRole('button', { name: 'Create my ID' });
+  fireEvent.press(createButton);
+  fireEvent.press(createButton);
+  await screen.findByRole('heading', { name: 'Step 1 of 8' });
+
+  await pressButton('Close');
+
+  expect(getPathname()).toBe('/id');
 });
 
 test('a user without a profile is invited to create an ID', async () => {

@@ -13,7 +13,7 @@ export function NoIdState({ isStarted }: { isStarted: boolean }): ReactElement {
       icon="qr-code-2"
       title={t(`myId.${variant}.title`)}
       message={t(`myId.${variant}.message`)}
-      action={{ label: t(`myId.${variant}.action`), onPress: () => router.push('/onboarding') }}
+      action={{ label: t(`myId.${variant}.action`), onPress: () => router.navigate('/onboarding') }}
     />
   );
 }

@@ -25,7 +25,7 @@ export function ProfileOverview({ profile }: { profile: MyProfile }): ReactEleme
         <CompletionRow
           profile={profile}
           title={t('completion.percent', { percent })}
-          onPress={nextField && (() => router.push(getProfileFieldHref(nextField)))}
+          onPress={nextField && (() => router.navigate(getProfileFieldHref(nextField)))}
         />
       </Card>
       {PROFILE_SECTIONS.map((section) => (
@@ -39,7 +39,7 @@ export function ProfileOverview({ profile }: { profile: MyProfile }): ReactEleme
               icon="edit"
               label={t('common:actions.edit')}
               accessibilityLabel={t('edit.section', { name: t(`sections.${section}.name`) })}
-              onPress={() => router.push(getProfileSectionHref(section))}
+              onPress={() => router.navigate(getProfileSectionHref(section))}
               style={styles.editButton}
             />
           }

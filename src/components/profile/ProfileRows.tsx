@@ -20,14 +20,14 @@ export function ProfileRows({ profile }: { profile: MyProfile }): ReactElement {
           count: countPublicFields(profile.visibility),
           total: VISIBILITY_FIELDS.length,
         })}
-        onPress={() => router.push('/profile/preview')}
+        onPress={() => router.navigate('/profile/preview')}
       />
       <Divider />
       <CompletionRow
         profile={profile}
         icon="edit"
         title={t('edit.title')}
-        onPress={() => router.push('/profile')}
+        onPress={() => router.navigate('/profile')}
       />
       <Divider />
     </>

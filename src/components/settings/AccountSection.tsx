@@ -22,7 +22,7 @@ export function AccountSection(): ReactElement {
             <ListRow
               icon="lock"
               title={t('account.changePin')}
-              onPress={() => runIfOnline(() => router.push('/settings/pin'))}
+              onPress={() => runIfOnline(() => router.navigate('/settings/pin'))}
             />
             <Divider />
           </>
@@ -33,7 +33,7 @@ export function AccountSection(): ReactElement {
           icon="delete-forever"
           tone="danger"
           title={t('deleteAccount.title')}
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </Card>
     </SettingsSection>
