@@ -61,4 +61,9 @@ scene('detail without content', async ({ page, app, t, capture }) => {
   await page.getByRole('button', { name: t('actions.retry') }).click();
   await page.getByText(t('opportunity:notFound.title')).waitFor();
   await capture('detail-not-found');
+
+  await app.goOffline();
+  await page.reload();
+  await page.getByText(t('offline:noData.title')).waitFor();
+  await capture('detail-not-on-phone');
 });

@@ -61,7 +61,19 @@ scene('organization with a long name and no opportunities', async ({ page, app, 
 });
 
 scene('missing organization', async ({ page, app, t, capture }) => {
-  await app.open(`/organizations/${randomUUID()}`);
+  const path = `/organizations/${randomUUID()}`;
+  await app.stallRoute(path);
+  await app.open(path);
+  await page.getByRole('progressbar').last().waitFor();
+  await capture('organization-loading');
+
+  await app.failRoute(path);
+  await page.reload();
+  await page.getByText(t('error.title')).waitFor();
+  await capture('organization-error');
+
+  await app.goOnline();
+  await page.getByRole('button', { name: t('actions.retry') }).click();
   await page.getByText(t('organizations:unavailable.notFound.title')).waitFor();
   await capture('organization-not-found');
 });

@@ -45,4 +45,10 @@ scene('search without a cache', async ({ page, app, t, capture }) => {
   await page.getByRole('searchbox').fill('jobs');
   await page.getByRole('heading', { name: t('error.title') }).waitFor();
   await capture('search-error');
+
+  await app.goOffline();
+  await page.reload();
+  await page.getByRole('searchbox').fill('job');
+  await page.getByText(t('offline:noData.title')).waitFor();
+  await capture('search-offline-without-cache');
 });
