@@ -70,6 +70,12 @@ scene('delete account and PIN lock', async ({ page, app, t, capture }) => {
 
   await page.getByRole('button', { name: t('pin:forgot.action') }).click();
   await capture('pin-forgot');
+
+  const loginPage = page.waitForEvent('popup');
+  await page.getByRole('button', { name: t('pin:forgot.confirm') }).click();
+  await (await loginPage).locator('button[value=member]').click();
+  await page.getByText(t('auth:errors.wrong_account')).waitFor();
+  await capture('pin-reset-refused');
 });
 
 scene('settings', async ({ page, app, t, capture }) => {
@@ -87,4 +93,29 @@ scene('settings', async ({ page, app, t, capture }) => {
   await page.getByRole('button', { name: t('settings:signOut.action') }).click();
   await page.getByText(t('settings:signOut.offline')).waitFor();
   await capture('sign-out-offline');
+});
+
+scene('settings with warnings', async ({ page, app, t, capture }) => {
+  await page.addInitScript(() =>
+    localStorage.setItem('dareecha.dev.notificationPermission', 'denied'),
+  );
+  await app.signInAsNewUser();
+  await app.open('/');
+  const savePrefix = t('saved:button.save', { title: '' }).trim();
+  const saveButton = page.getByRole('button', { name: savePrefix }).first();
+  await saveButton.waitFor();
+  await app.goOffline();
+  await saveButton.click();
+
+  await app.open('/settings');
+  await page.getByText(t('notifications:permission.denied.title')).waitFor();
+  await capture('settings-push-denied');
+
+  await page.getByRole('button', { name: t('settings:signOut.action') }).click();
+  await page.getByText(t('settings:signOut.queuedChanges', { count: 1 })).waitFor();
+  await capture('sign-out-queued-changes');
+
+  await app.open('/settings/about');
+  await page.getByText(t('settings:about.supportUnavailable')).waitFor();
+  await capture('settings-about-offline');
 });

@@ -1,10 +1,40 @@
 import type { Locator } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import type { MyProfile } from '../../src/api/generated';
 import { enterPin } from '../support/enterPin';
 import { scene } from '../support/scene';
+import { getStackUrls } from '../support/stackUrls';
 
 const STUDENT_CODE = 'K7M4QX9T';
+const LONG_PROFILE = {
+  displayName: 'Sahibzada Mir Muhammad Abdul Rehman Khan Shahwani Baloch',
+  city: 'dera-murad-jamali',
+  dob: '2001-09-28',
+  gender: 'male',
+  phone: '0300 0000000',
+  education: [
+    {
+      institution:
+        'Balochistan University of Information Technology, Engineering and Management Sciences',
+      level: 'bachelor',
+      field: 'Petroleum and Gas Engineering',
+      startYear: 2020,
+      endYear: 2024,
+    },
+    { institution: 'گورنمنٹ ڈگری کالج ڈیرہ مراد جمالی', level: 'intermediate', startYear: 2018 },
+  ],
+  interests: ['workshop_training', 'government_program', 'WWWWWWWWWWWWWWWWWWWWWWWWWWWWWW', 'شاعری'],
+  socials: [
+    { platform: 'website', url: `https://example.org/${'portfolio'.repeat(8)}` },
+    { platform: 'linkedin', url: 'https://www.linkedin.com/in/sample' },
+  ],
+  visibility: Object.fromEntries(
+    ['displayName', 'city', 'education', 'dob', 'gender', 'interests', 'phone', 'socials'].map(
+      (field) => [field, true],
+    ),
+  ),
+};
 
 scene('onboarding', async ({ page, app, t, capture }) => {
   const getField = (key: string): Locator =>
@@ -109,6 +139,39 @@ scene('my id', async ({ page, app, t, capture }) => {
   await capture('my-id-offline');
 });
 
+scene('long profile', async ({ page, app, t, capture }) => {
+  const subject = await app.signInAsNewUser();
+  const { publicCode } = await app.callApi<MyProfile>(subject, 'PUT', '/me/profile', {
+    ...LONG_PROFILE,
+    handle: `long_handle_${randomUUID().slice(0, 8)}`,
+  });
+  await app.open('/id');
+  await page.getByText(t('profile:myId.unfinished.title')).waitFor();
+  await capture('my-id-unfinished');
+
+  await page.getByRole('button', { name: t('profile:myId.unfinished.action') }).click();
+  await enterPin(page, t, '0042');
+  await enterPin(page, t, '0042');
+  await page.getByRole('button', { name: t('onboarding:done.action') }).click();
+  await page.getByText(t('profile:preview.title')).waitFor();
+  await capture('my-id-long');
+
+  await page.getByText(t('profile:preview.title')).click();
+  await page.getByRole('button', { name: t('profile:preview.change') }).click();
+  await page.getByText(t('profile:form.publicPhoneWarning')).scrollIntoViewIfNeeded();
+  await capture('profile-edit-visibility');
+
+  await app.open(`/p/${publicCode}`);
+  await page.getByTestId('id-card').waitFor();
+  await capture('public-id-long');
+  await page.getByText(t('profile:public.unverified')).scrollIntoViewIfNeeded();
+  await capture('public-id-long-end');
+
+  await page.goto(`${getStackUrls().apiUrl}/p/${publicCode}`);
+  await page.getByRole('link', { name: /linkedin/ }).scrollIntoViewIfNeeded();
+  await capture('public-id-web-page-end');
+});
+
 scene('my id without a profile response', async ({ page, app, t, capture }) => {
   await app.open('/id');
   await page.getByRole('button', { name: t('profile:myId.settings') }).waitFor();
@@ -169,4 +232,20 @@ scene('scan without a camera or a connection', async ({ page, app, t, capture })
   await app.open(`/p/${STUDENT_CODE}`);
   await page.getByRole('button', { name: t('offline:noData.retry') }).waitFor();
   await capture('public-id-offline');
+});
+
+scene('id screens with large text', async ({ page, app, t, capture }) => {
+  await app.setFontScale(2);
+  await app.signIn('student');
+  await app.open('/id');
+  await page.getByTestId('id-card').waitFor();
+  await capture('my-id-large-text');
+
+  await page.getByRole('button', { name: t('profile:myId.settings') }).click();
+  await page.getByText(t('settings:appearance.theme'), { exact: true }).scrollIntoViewIfNeeded();
+  await capture('settings-large-text');
+
+  await page.getByRole('button', { name: t('settings:account.changePin') }).click();
+  await page.getByText(t('pin:enterTitle')).waitFor();
+  await capture('pin-large-text');
 });
