@@ -1,5 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
+import { readText, writeTexts } from '@/utils/storage';
+
 import type { PermissionStatus } from './permissionStatus';
 
 export interface LocalNotification {
@@ -18,6 +20,7 @@ export interface ScheduledNotification extends LocalNotification {
 
 export interface LocalNotifications {
   getPermission(): Promise<PermissionStatus>;
+  /** Shows the system prompt only while the permission is `undetermined`. */
   requestPermission(): Promise<PermissionStatus>;
   show(notification: LocalNotification): Promise<void>;
   schedule(notification: ScheduledNotification): Promise<void>;
@@ -30,6 +33,7 @@ export interface LocalNotifications {
 }
 
 const channelId = 'default';
+const PROMPT_SHOWN_KEY = 'dareecha.notificationPromptShown';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -48,24 +52,31 @@ async function createChannel(): Promise<void> {
   });
 }
 
+async function getPermission(): Promise<PermissionStatus> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  // Android 13 answers the same before the first prompt and after the first refusal.
+  const wasPromptShown = (await readText(PROMPT_SHOWN_KEY)) !== null;
+  return canAskAgain && !wasPromptShown ? 'undetermined' : 'denied';
+}
+
 export const localNotifications: LocalNotifications = {
-  async getPermission() {
-    // Android 13 reports `denied` before the first prompt; `canAskAgain` tells the cases apart.
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'undetermined' : 'denied';
-  },
+  getPermission,
 
   async requestPermission() {
-    await createChannel();
-    return (await Notifications.requestPermissionsAsync()).status;
+    if ((await getPermission()) === 'undetermined') {
+      await createChannel();
+      await Notifications.requestPermissionsAsync();
+      await writeTexts([[PROMPT_SHOWN_KEY, 'true']]);
+    }
+    return getPermission();
   },
 
   async show({ id, title, body, url }) {
     await createChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { url } },
+      content: { title, body, sound: true, data: { url } },
       trigger: { channelId },
     });
   },
@@ -75,7 +86,7 @@ export const localNotifications: LocalNotifications = {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       // The platforms report a trigger in different shapes, so the time is also kept in `data`.
-      content: { title, body, data: { url, triggerAtMs } },
+      content: { title, body, sound: true, data: { url, triggerAtMs } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: triggerAtMs,

@@ -4,12 +4,10 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 interface ReminderSettings {
   isEnabled: boolean;
-  /** Android allows a second prompt after a refusal; saving must not trigger it. */
-  hasRequestedPermission: boolean;
 }
 
 export const useReminderSettings = create<ReminderSettings>()(
-  persist((): ReminderSettings => ({ isEnabled: true, hasRequestedPermission: false }), {
+  persist((): ReminderSettings => ({ isEnabled: true }), {
     name: 'reminderSettings',
     storage: createJSONStorage(() => AsyncStorage),
   }),

@@ -13,16 +13,12 @@ interface NotificationPermission {
   requestPermission: () => Promise<void>;
 }
 
-export function invalidateNotificationPermission(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY });
-}
-
-/** Shows the system prompt, if the system still allows one. */
+/** Shows the system prompt, unless the user has answered it before. */
 export async function requestNotificationPermission(
   localNotifications: LocalNotifications,
 ): Promise<void> {
   await localNotifications.requestPermission();
-  await invalidateNotificationPermission();
+  await queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY });
 }
 
 /** The permission is read again on each return to the app, as from the system settings. */

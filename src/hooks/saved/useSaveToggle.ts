@@ -2,7 +2,6 @@ import type { OpportunitySummary } from '@/api/generated';
 import { useServices } from '@/contexts/ServicesContext';
 import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
 import { requestNotificationPermission } from '@/hooks/data/useNotificationPermission';
-import type { LocalNotifications } from '@/services/localNotifications';
 import { useReminderSettings } from '@/stores/reminderSettings';
 
 import { changeSavedItem, removeSavedEntry } from './savedActions';
@@ -11,14 +10,6 @@ import { useSavedEntry } from './useSavedEntry';
 interface SaveToggle {
   isSaved: boolean;
   toggleSaved: () => void;
-}
-
-/** The first save on a phone is when reminders first matter. */
-function requestReminderPermissionOnce(localNotifications: LocalNotifications): void {
-  const { isEnabled, hasRequestedPermission } = useReminderSettings.getState();
-  if (!isEnabled || hasRequestedPermission) return;
-  useReminderSettings.setState({ hasRequestedPermission: true });
-  void requestNotificationPermission(localNotifications);
 }
 
 /** A visitor is asked to sign in, and the save then continues. */
@@ -31,7 +22,10 @@ export function useSaveToggle(opportunity: OpportunitySummary, onSaved: () => vo
     if (!changeSavedItem('save', opportunity)) return;
     haptics.playImpact();
     onSaved();
-    requestReminderPermissionOnce(localNotifications);
+    // The first save on a phone is when reminders first matter.
+    if (useReminderSettings.getState().isEnabled) {
+      void requestNotificationPermission(localNotifications);
+    }
   }
 
   function toggleSaved(): void {
