@@ -22,7 +22,7 @@ export default function NotificationsScreen(): ReactElement {
     <IconButton
       icon="tune"
       label={t('alerts.title')}
-      onPress={() => router.push('/settings/alerts')}
+      onPress={() => router.navigate('/settings/alerts')}
     />
   );
   return <NotificationList header={<StackHeader title={t('title')} actions={settingsButton} />} />;

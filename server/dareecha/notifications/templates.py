@@ -45,7 +45,7 @@ TEMPLATES = {
     ),
     Event.SAVED_REMOVED: Template(
         Type.ANNOUNCEMENT,
-        "A saved listing was fake",
+        "A saved post was fake",
         "“{title}” was removed. Don't send money or documents.",
     ),
     Event.ANNOUNCEMENT: Template(Type.ANNOUNCEMENT, "{title}", "{body}"),

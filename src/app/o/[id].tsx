@@ -6,11 +6,14 @@ import { OpportunityUnavailableState } from '@/components/opportunities/Opportun
 import { ScrollScreen, StackHeader } from '@/components/ui';
 import { useOpportunity } from '@/hooks/opportunities/useOpportunity';
 import { useSavedCopy } from '@/hooks/saved/useSavedCopy';
+import { useSavedCopyRefresh } from '@/hooks/saved/useSavedCopyRefresh';
 
 export default function OpportunityScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const result = useOpportunity(id, useSavedCopy(id));
+  const savedCopy = useSavedCopy(id);
+  const result = useOpportunity(id, savedCopy);
   const { opportunity } = result;
+  useSavedCopyRefresh(opportunity, savedCopy);
 
   if (opportunity && opportunity.availability !== 'removed') {
     return <OpportunityDetailScreen opportunity={opportunity} />;

@@ -9,7 +9,7 @@ import type { OpportunityFilters } from '@/offline/filterOpportunities';
 import { showToast } from '@/utils/toast';
 
 function openAlertSettings(): void {
-  router.push('/settings/alerts');
+  router.navigate('/settings/alerts');
 }
 
 export function AlertMeButton({ filters }: { filters: OpportunityFilters }): ReactElement {

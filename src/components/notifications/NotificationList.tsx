@@ -39,7 +39,7 @@ export function NotificationList({ header }: { header: ReactElement }): ReactEle
           icon="notifications"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ label: t('empty.action'), onPress: () => router.push('/settings/alerts') }}
+          action={{ label: t('empty.action'), onPress: () => router.navigate('/settings/alerts') }}
         />
       </ScrollScreen>
     );

@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '@/api/queryClient';
+import { getNotificationListKey } from '@/hooks/notifications/notificationCache';
 import { endSession } from '@/stores/session';
 import { createNotificationRoutes } from '@dev/fakeServer/notificationRoutes';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
 import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
+import { createSubmissionRoutes } from '@dev/fakeServer/submissionRoutes';
 import { buildNotification } from '@tests/factories/notification';
 import { goOffline, goOnline } from '@tests/support/network';
 import { createTestServices } from '@tests/support/prepareLaunch';
@@ -15,6 +18,7 @@ function renderList(notifications, options = {}) {
     ...createAuthRoutes({ id: 'user-1' }),
     ...createProfileRoutes({}),
     ...createOpportunityRoutes([]),
+    ...createSubmissionRoutes(),
     ...createNotificationRoutes({ notifications }),
   ];
   return renderApp({ url: '/notifications', signedInAs: 'user-1', routes, ...options });
@@ -102,6 +106,19 @@ test('the list is shown offline after a restart', async () => {
   await app.restart({ url: '/notifications' });
 
   expect(await screen.findByText('Exam dates')).toBeOnTheScreen();
+});
+
+test('reading offline keeps the time of the last download', async () => {
+  await renderList([buildAnnouncement()]);
+  const row = await findUnreadRow();
+  await goOffline();
+  const getUpdateTime = () =>
+    queryClient.getQueryState(getNotificationListKey('user-1')).dataUpdatedAt;
+  const expectedTime = getUpdateTime();
+
+  await act(async () => fireEvent.press(row));
+
+  expect(getUpdateTime()).toBe(expectedTime);
 });
 
 test('a notification read offline reaches the server on reconnection', async () => {

@@ -45,7 +45,7 @@ test('answering yes on return marks the opportunity as applied', async () => {
   await applyAndReturn();
   await pressControl('button', 'Yes, I applied');
 
-  expect(screen.getByRole('switch', { name: 'I’ve applied' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: "I've applied" })).toBeChecked();
 });
 
 test('the question is asked once per opportunity', async () => {
@@ -70,7 +70,7 @@ test('the question survives the app being closed while the browser is open', asy
 
 test('an opportunity marked as applied is not asked about', async () => {
   await renderApplyScreen();
-  await pressControl('switch', 'I’ve applied');
+  await pressControl('switch', "I've applied");
 
   await applyAndReturn();
 
@@ -88,8 +88,8 @@ test('a visitor is not asked', async () => {
 test('the toggle clears the applied mark', async () => {
   await renderApplyScreen();
 
-  await pressControl('switch', 'I’ve applied');
-  await pressControl('switch', 'I’ve applied');
+  await pressControl('switch', "I've applied");
+  await pressControl('switch', "I've applied");
 
-  expect(screen.getByRole('switch', { name: 'I’ve applied' })).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: "I've applied" })).not.toBeChecked();
 });

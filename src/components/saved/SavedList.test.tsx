@@ -3,6 +3,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useOpportunityCache } from '@/offline/opportunityCache';
 import { usePreferencesStore } from '@/stores/preferences';
+import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
 import { defineRoute } from '@dev/fakeServer/defineRoute';
 import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
@@ -18,6 +19,7 @@ function renderSavedTab(savedItems, { routes = [], ...options } = {}) {
     url: '/saved',
     signedInAs: 'user-1',
     routes: [
+      ...createAuthRoutes({ id: 'user-1' }),
       ...createOpportunityRoutes(),
       ...createSavedItemRoutes({ opportunities, savedItems }),
       ...routes,
@@ -84,7 +86,7 @@ test.each([
 test('an item removed as fake carries a warning', async () => {
   await renderSavedTab([buildSavedItem({ availability: 'removed' })]);
 
-  expect(await screen.findByText(/Don’t pay any money/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Don't pay any money/)).toBeOnTheScreen();
 });
 
 test('a swipe removes the item, and Undo restores it with its applied mark', async () => {
@@ -169,4 +171,18 @@ test('a card saved offline in the Feed opens from Saved with its full text', asy
   fireEvent.press(await findCard('Grant'));
 
   expect(await screen.findByText('Covers hostel fees.')).toBeOnTheScreen();
+});
+
+test('a closure that Detail finds is shown in the list after going back', async () => {
+  const item = buildSavedItem({ title: 'Grant' });
+  const { server } = await renderSavedTab([item]);
+  const card = await findCard('Grant');
+  Object.assign(item.opportunity, { availability: 'closed', revision: 99 });
+  server.addRoutes(createOpportunityRoutes([item.opportunity]));
+
+  fireEvent.press(card);
+  await screen.findByText('Applications closed');
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('button', { name: /^Grant, .*Closed/ })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
 import { buildOpportunity } from '@tests/factories/opportunity';
 import { renderApp } from '@tests/support/renderApp';
@@ -10,7 +11,7 @@ async function openLinkAndRelaunch(role, name) {
     contact: 'hr@example.com',
   });
   const url = `/o/${opportunity.id}`;
-  const routes = createOpportunityRoutes([opportunity]);
+  const routes = [...createAuthRoutes({ id: 'user-1' }), ...createOpportunityRoutes([opportunity])];
   const app = await renderApp({ url, signedInAs: 'user-1', routes });
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));

@@ -19,7 +19,7 @@ export function NotificationSection(): ReactElement {
           icon="notifications"
           title={t('notifications.alerts')}
           subtitle={t('notifications.alertsHint')}
-          onPress={() => router.push('/settings/alerts')}
+          onPress={() => router.navigate('/settings/alerts')}
         />
         <Divider />
         <ReminderSettingsRow />

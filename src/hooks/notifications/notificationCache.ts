@@ -25,8 +25,9 @@ export function markCachedItemsRead(
   userId: string | null,
   isMatch: (item: NotificationItem) => boolean,
 ): void {
+  const queryKey = getNotificationListKey(userId);
   queryClient.setQueryData<InfiniteData<Page<NotificationItem>>>(
-    getNotificationListKey(userId),
+    queryKey,
     (data) =>
       data && {
         ...data,
@@ -35,6 +36,8 @@ export function markCachedItemsRead(
           items: page.items.map((item) => (isMatch(item) ? { ...item, read: true } : item)),
         })),
       },
+    // The offline banner shows this time as that of the last download.
+    { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
   );
 }
 

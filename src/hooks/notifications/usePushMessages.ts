@@ -6,7 +6,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { invalidateOpportunities } from '@/hooks/opportunities/invalidateOpportunities';
 import { invalidateOrganizations } from '@/hooks/organizations/organizationQueries';
 import { invalidateMyProfile } from '@/hooks/profile/useMyProfile';
-import { invalidateSavedItems } from '@/hooks/saved/savedItemsQuery';
+import { invalidateSavedItems } from '@/offline/savedItemsQuery';
 import { invalidateSubmissions } from '@/hooks/submissions/submissionQueries';
 import type { PushMessage } from '@/services/pushGateway';
 import { onSessionEnd, useSessionStore } from '@/stores/session';

@@ -17,7 +17,7 @@ import { enqueueChange, selectChanges, useSaveQueue } from '@/offline/saveQueue'
 import { useSessionStore } from '@/stores/session';
 import { showToast, type ToastOptions } from '@/utils/toast';
 
-import { getSavedListOptions, type SavedList } from './savedItemsQuery';
+import { getSavedListOptions, type SavedList } from '@/offline/savedItemsQuery';
 
 const MAX_SAVED_ITEM_COUNT = SavedOpportunityListSchema.properties.items.maxItems;
 

@@ -14,7 +14,7 @@ import { dequeueChange } from '@/offline/saveQueue';
 import { useSessionStore } from '@/stores/session';
 import { showToast } from '@/utils/toast';
 
-import { getSavedListOptions, toSavedEntry, updateSavedList } from './savedItemsQuery';
+import { getSavedListOptions, toSavedEntry, updateSavedList } from '@/offline/savedItemsQuery';
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 

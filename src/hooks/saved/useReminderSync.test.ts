@@ -10,7 +10,7 @@ import { goOffline } from '@tests/support/network';
 import { createTestServices } from '@tests/support/prepareLaunch';
 import { makeChange, renderSaved } from '@tests/support/renderSaved';
 
-import { invalidateSavedItems } from './savedItemsQuery';
+import { invalidateSavedItems } from '@/offline/savedItemsQuery';
 
 function waitForReminderCount({ localNotifications }, count) {
   return waitFor(async () => expect(await localNotifications.listScheduled()).toHaveLength(count));

@@ -7,8 +7,8 @@ import { useLanguage } from '@/hooks/language/useLanguage';
 import { useReminderSettings } from '@/stores/reminderSettings';
 import { useIsSignedIn } from '@/stores/session';
 
-import { planReminders } from './planReminders';
-import { syncReminders } from './syncReminders';
+import { planReminders } from '@/offline/reminders/planReminders';
+import { syncReminders } from '@/offline/reminders/syncReminders';
 import { useSavedEntries } from './useSavedEntries';
 
 /** Keeps the phone's deadline reminders in step with the saved entries. Mount once. */

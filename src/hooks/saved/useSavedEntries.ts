@@ -7,7 +7,7 @@ import { applySavedChanges, type SavedEntry } from '@/offline/savedEntries';
 import { selectChanges, useSaveQueue } from '@/offline/saveQueue';
 import { useUserId } from '@/stores/session';
 
-import { getSavedListOptions } from './savedItemsQuery';
+import { getSavedListOptions } from '@/offline/savedItemsQuery';
 
 export interface SavedEntriesResult {
   entries: SavedEntry[];

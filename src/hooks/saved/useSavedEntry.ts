@@ -5,7 +5,7 @@ import { applySavedChanges, type SavedEntry } from '@/offline/savedEntries';
 import { selectChanges, useSaveQueue } from '@/offline/saveQueue';
 import { useUserId } from '@/stores/session';
 
-import { getSavedListOptions } from './savedItemsQuery';
+import { getSavedListOptions } from '@/offline/savedItemsQuery';
 
 /** One saved entry with its queued changes applied. Changes to other entries cause no render. */
 export function useSavedEntry(opportunityId: string): SavedEntry | undefined {

@@ -1,7 +1,10 @@
-import { configureApiClient } from '@/api/configureApiClient';
-import { getNotificationUpdate, type NotificationUpdate } from '@/api/generated';
-import { usePreferencesStore } from '@/stores/preferences';
-import { restoreSession, type Session, useSessionStore } from '@/stores/session';
+import {
+  getNotificationUpdate,
+  type NotificationItem,
+  type NotificationUpdate,
+} from '@/api/generated';
+import { refreshReminders } from '@/offline/reminders/refreshReminders';
+import { type Session, useSessionStore } from '@/stores/session';
 
 import type { LocalNotifications } from '../localNotifications';
 import type { PushGateway, PushMessage } from '../pushGateway';
@@ -11,6 +14,7 @@ import { buildTrayAlerts } from './buildTrayAlerts';
 import { readCheckpoint, recordDelivery } from './deliveryLog';
 import { getInstallationId } from './installationId';
 import { openNotificationStream, type Socket } from './openNotificationStream';
+import { runWithoutScreens } from './runWithoutScreens';
 import { watchConnectionState } from './watchConnectionState';
 
 interface PushGatewayOptions {
@@ -23,6 +27,10 @@ interface PushGatewayOptions {
 
 function isSignedInAs(userId: string): boolean {
   return useSessionStore.getState().userId === userId;
+}
+
+function affectsReminders({ event }: NotificationItem): boolean {
+  return event === 'saved_deadline_changed' || event === 'saved_removed';
 }
 
 /** Listens on the server's WebSocket in the foreground and polls in the background. */
@@ -65,17 +73,15 @@ export function createPushGateway({
   }
 
   async function pollForUpdate(): Promise<void> {
-    if (listeners.size === 0) {
-      // The system started the task without the app's screens, which load these otherwise.
-      configureApiClient(apiUrl);
-      await Promise.all([restoreSession(tokenStorage), usePreferencesStore.persist.rehydrate()]);
-    }
     const { userId } = useSessionStore.getState();
     if (userId === null || (await localNotifications.getPermission()) !== 'granted') return;
     const { data } = await getNotificationUpdate({
       query: { since: await readCheckpoint(userId) },
     });
     await enqueueDelivery(userId, data);
+    if (isSignedInAs(userId) && data.items.some(affectsReminders)) {
+      await refreshReminders(localNotifications, userId);
+    }
   }
 
   function updateBackgroundPolling(): void {
@@ -92,7 +98,9 @@ export function createPushGateway({
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
-  backgroundPolling.defineTask(pollForUpdate);
+  backgroundPolling.defineTask(() =>
+    listeners.size > 0 ? pollForUpdate() : runWithoutScreens(apiUrl, tokenStorage, pollForUpdate),
+  );
 
   return {
     async register() {

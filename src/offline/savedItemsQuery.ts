@@ -3,9 +3,9 @@ import type { QueryKey, QueryFunction } from '@tanstack/react-query';
 import { listSavedItems, type SavedOpportunity } from '@/api/generated';
 import { queryClient, STALE_TIME_MS } from '@/api/queryClient';
 import { getAccountQueryKey } from '@/api/queryKeys';
-import { fitToBudget, type SavedEntry } from '@/offline/savedEntries';
-import { sortEntries } from '@/offline/savedSections';
-import { SAVED_LIST_BUDGET_BYTES } from '@/offline/storageBudgets';
+import { fitToBudget, type SavedEntry } from './savedEntries';
+import { sortEntries } from './savedSections';
+import { SAVED_LIST_BUDGET_BYTES } from './storageBudgets';
 import { useSessionStore } from '@/stores/session';
 import { getToday } from '@/utils/dates';
 

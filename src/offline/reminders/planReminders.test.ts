@@ -31,6 +31,12 @@ test('a reminder names the opportunity and opens it', () => {
   });
 });
 
+test('an Urdu reminder for an English title starts with a right-to-left letter', () => {
+  const [{ body }] = planReminders([buildEntry()], NOW_MS, 'ur');
+
+  expect(/\p{Letter}/u.exec(body)[0]).toMatch(/\p{Script=Arabic}/u);
+});
+
 test('a time that has passed gets no reminder', () => {
   expect(listTriggerTimes([buildEntry({ deadline: '2030-03-04' })])).toEqual([
     Date.parse('2030-03-04T09:00:00+05:00'),
