@@ -1,26 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 
 import { addDays, getToday } from '@/utils/dates';
 
 import { callApi, runCli, runSql } from './support/backend';
 import { launchApp } from './support/launchApp';
+import { submitPendingOpportunity } from './support/pendingOpportunity';
 import { signIn } from './support/signIn';
 
-async function publishOpportunity(title) {
-  const { id, version } = await callApi(await signIn(), 'POST', '/opportunities', {
-    category: 'job',
-    title,
-    description: 'Visit villages and record the results of each survey.',
-    city: 'quetta',
-    mode: 'onsite',
-    deadline: addDays(getToday(), 20),
-    applyUrl: 'https://example.org/survey',
-    acceptsPostingRules: true,
-  });
+async function publishOpportunity() {
+  const { id, title, version } = await submitPendingOpportunity(await signIn());
   const moderator = await signIn('moderator');
   await callApi(moderator, 'POST', `/moderation/opportunities/${id}/approve`, { version });
-  return id;
+  return { id, title };
 }
 
 async function expireOpportunity(id) {
@@ -35,8 +26,7 @@ async function pullToRefresh() {
 }
 
 test('an archived saved item shows as Closed in Saved and is gone from the Feed', async () => {
-  const title = `Survey officer ${randomUUID().slice(0, 8)}`;
-  const id = await publishOpportunity(title);
+  const { id, title } = await publishOpportunity();
   const user = await signIn();
   const app = await launchApp({ signedInAs: user });
   fireEvent.press(await screen.findByRole('button', { name: `Save ${title}` }));
@@ -55,4 +45,6 @@ test('an archived saved item shows as Closed in Saved and is gone from the Feed'
   fireEvent.press(screen.getByRole('tab', { name: 'Feed' }));
   await screen.findByText('Latest');
   await waitFor(() => expect(screen.queryByText(title)).toBeNull());
+  const { items } = await callApi(null, 'GET', '/opportunities');
+  expect(items.map((item) => item.id)).not.toContain(id);
 });

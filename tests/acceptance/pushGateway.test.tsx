@@ -1,37 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
 import { screen, waitFor } from '@testing-library/react-native';
-import WebSocket from 'ws';
 
-import { createPushGateway } from '@/services/push/createPushGateway';
-import { createFakeBackgroundPolling } from '@dev/fakes/backgroundPolling';
-import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { goOffline, goOnline } from '@tests/support/network';
 
-import { backend, callApi, runSql } from './support/backend';
-import { launchApp } from './support/launchApp';
+import { callApi, runSql } from './support/backend';
+import { launchWithGateway } from './support/launchWithGateway';
 import { signIn } from './support/signIn';
 
-/** Launches the app on the real gateway and waits for the first update of its socket. */
-async function launchWithGateway() {
+async function launchNotifications() {
   const user = await signIn();
-  const services = createFakeServices(backend.apiUrl);
-  services.localNotifications.permission = 'granted';
-  const pushGateway = createPushGateway({
-    ...services,
-    backgroundPolling: createFakeBackgroundPolling(),
-    createSocket: (url) => new WebSocket(url),
-  });
-  const listener = jest.fn();
-  await launchApp({
-    url: '/notifications',
-    signedInAs: user,
-    services: { ...services, pushGateway },
-  });
-  const unsubscribe = pushGateway.onMessage(listener);
-  await waitFor(() => expect(listener).toHaveBeenCalled());
-  unsubscribe();
-  return { user, pushGateway, tray: services.localNotifications.shownNotifications };
+  const { services } = await launchWithGateway({ url: '/notifications', signedInAs: user });
+  return {
+    user,
+    pushGateway: services.pushGateway,
+    tray: services.localNotifications.shownNotifications,
+  };
 }
 
 /** Creating an ID notifies only its owner, so other tests on this server are unaffected. */
@@ -42,7 +26,7 @@ async function createId(user) {
 }
 
 test('an event reaches the tray and the open list', async () => {
-  const { user, tray } = await launchWithGateway();
+  const { user, tray } = await launchNotifications();
 
   await createId(user);
 
@@ -51,7 +35,7 @@ test('an event reaches the tray and the open list', async () => {
 });
 
 test('an event during a gap is shown after reconnection', async () => {
-  const { user, tray } = await launchWithGateway();
+  const { user, tray } = await launchNotifications();
   await goOffline();
   await createId(user);
 
@@ -61,7 +45,7 @@ test('an event during a gap is shown after reconnection', async () => {
 });
 
 test('the installation id is stored as the device token', async () => {
-  const { user, pushGateway } = await launchWithGateway();
+  const { user, pushGateway } = await launchNotifications();
   const query = 'SELECT device_token FROM notification_preferences WHERE user_id = $1';
 
   await waitFor(async () => expect(await runSql(query, [user.userId])).toHaveLength(1));

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { hideToast } from '@/utils/toast';
 import { goOffline } from '@tests/support/network';
@@ -12,8 +12,21 @@ import {
 import { callApi } from './support/backend';
 import { launchApp } from './support/launchApp';
 import { signIn } from './support/signIn';
+import { waitForSync } from './support/waitForSync';
 
-test('in airplane mode Submit shows the offline toast and keeps the draft', async () => {
+test('a card that was never opened online opens with its full text', async () => {
+  const app = await launchApp();
+  await waitForSync();
+  await goOffline();
+  await app.restart();
+  const [card] = await screen.findAllByRole('button', { name: /, (On-site|Online|Hybrid), / });
+
+  fireEvent.press(card);
+
+  expect(await screen.findByRole('heading', { name: 'About' })).toBeOnTheScreen();
+});
+
+test('sending a submission offline shows the toast and keeps the draft', async () => {
   const user = await signIn();
   await goOffline();
   const app = await launchApp({ url: '/', signedInAs: user });
