@@ -9,7 +9,7 @@ from dareecha.parsing.folding import compile_terms, fold_text
 _DISCLOSE = compile_terms(
     r"(?<!will )(?<!we )(?<!'ll )(?:send|share|tell|give|forward|provide)",
     r"reply with|whatsapp|inbox",
-    r"bhe?i?j(?:ein|en|ain|o|iye| d\w{1,4})|bata\w{0,4}",
+    r"bhe?i?j(?:ein|en|ain|o|iye| d\w{1,4})|ba?ta\w{1,4}|bata",
     r"بھیج(?:یں|و|ئے| دیں)|بتا(?:ئیں|ؤ| دیں)|(?:شیئر|شئیر|ارسال|سینڈ|واٹس ?ایپ|فراہم) کریں",
 )
 _SECRET = compile_terms(
@@ -29,9 +29,12 @@ _IDENTITY_CARD = compile_terms(
 _IMAGE = compile_terms(
     r"photos?|pics?|pictures?|images?|selfie|front|both sides|tasw?v?(?:ee|i)r|تصویر|تصاویر|فوٹو"
 )
-_CHAT = compile_terms(r"whats ?app|inbox|dm|telegram|this number|واٹس ?ایپ|ان ?باکس|اس نمبر")
+_CHAT = compile_terms(
+    r"whats ?app|inbox|dm|telegram|this number|is number p[ae]r?|واٹس ?ایپ|ان ?باکس|اس نمبر"
+)
 _APPLICATION_DOCUMENT = compile_terms(
     r"cvs?|resumes?|documents?|degrees?|certificates?|domicile|transcripts?|application|attested",
+    r"by (?:post|courier)",
     r"asnad|اسناد|دستاویزات|ڈومیسائل|سی وی|درخواست",
 )
 

@@ -8,13 +8,14 @@ _ROLE = (
     r"(?:officer|coordinator|manager|assistant|clerk|teacher|lecturer|professor|engineer|driver"
     r"|accountant|analyst|developer|operator|instructor|trainer|mobili[sz]er|supervisor|director"
     r"|nurse|guard|technician|designer|enumerator|specialist|consultant|receptionist|cashier"
-    r"|constable|executive|associate|worker)"
+    r"|constable|sepoy|executive|associate|worker|(?:store ?)?keeper|salesm[ae]n|vaccinator)"
 )
 _WEBINAR = compile_terms(r"webinar|seminar|(?:info|information|awareness) session|ویبینار|سیمینار")
 _INTERNSHIP = compile_terms(r"intern(?:ship)?s?|internees?|apprenticeships?|انٹرن ?شپ|انٹرنز?")
 _VOLUNTEERING = compile_terms(r"volunteer(?:s|ing)?|raza ?kar\w{0,3}|رضا ?کار\w{0,3}")
 _SCHOLARSHIP = compile_terms(
     r"scholarships?|fellowships?|bursar(?:y|ies)|financial aid|waz(?:ee|i)fa|wazaif",
+    r"exchange program(?:me)?s?",
     r"ا?سکالر ?شپس?|وظائف|تعلیمی وظیفہ|فیلوشپ",
 )
 _COMPETITION = compile_terms(
@@ -28,7 +29,7 @@ _GOVERNMENT_PROGRAM = compile_terms(
     r"(?:وزیر ?اعظم|وزیر ?اعلی\S?|حکومت|سرکاری)[^\n]{0,60}(?:ا?سکیم|پروگرام|قرضہ?)",
     r"انکم سپورٹ|احساس پروگرام|لیپ ٹاپ ا?سکیم",
 )
-_PAY_GRADE = compile_terms(r"bp?s[- ]?\d\d?")
+_PAY_GRADE = compile_terms(r"bp?s[- ]?\d\d?|(?<=\()b-\d\d?(?=\))")
 _VACANCY = compile_terms(
     _PAY_GRADE.pattern,
     r"vacanc(?:y|ies)|vacant|hiring|recruitment|jobs?(?! (?:fair|skills|readiness|search|ready))",

@@ -35,8 +35,11 @@ _DATE_PATTERNS = [
         r"(?P<day>[0-3]?\d)/(?P<month>[01]?\d)(?![\d/])",
     )
 ]
-_WEEKDAY = r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day,? )?"
-_RANGE_SEPARATOR = compile_pattern(rf"{_RANGE_WORD}{_WEEKDAY}")
+_WEEKDAY_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
+_WEEKDAY = rf"(?P<weekday>{'|'.join(_WEEKDAY_NAMES)}),? (?:the )?"
+_WEEKDAY_BEFORE = compile_pattern(rf"{_WEEKDAY}$")
+_MAX_WEEKDAY_LENGTH = len("wednesday, the ")
+_RANGE_SEPARATOR = compile_pattern(rf"{_RANGE_WORD}(?:{_WEEKDAY})?")
 _DATE_PARSER = DateDataParser(
     languages=["en", "ur"],
     settings={"DATE_ORDER": "DMY", "STRICT_PARSING": True, "PARSERS": ["absolute-time"]},
@@ -48,6 +51,7 @@ class WrittenDate:
     day: int
     month: str
     year: int | None
+    weekday: int | None = None
 
 
 @dataclass(frozen=True)
@@ -79,13 +83,16 @@ def list_date_mentions(sentence: str) -> list[DateMention]:
 
 
 def resolve_date(written_date: WrittenDate, *, anchor: date) -> date | None:
-    """Return the calendar date; a year-less one is its next occurrence from `anchor`."""
+    """Return the calendar date; a year-less one is its next occurrence from `anchor`.
+
+    A year-less date whose weekday differs from the written one belongs to another year.
+    """
     if written_date.year is not None:
         return _parse_date(written_date, written_date.year)
     for year in (anchor.year, anchor.year + 1):
         candidate = _parse_date(written_date, year)
         if candidate and anchor <= candidate <= anchor + _MAX_YEARLESS_DISTANCE:
-            return candidate
+            return candidate if written_date.weekday in (None, candidate.weekday()) else None
     return None
 
 
@@ -100,8 +107,18 @@ def _build_mention(match: re.Match[str]) -> DateMention:
     groups = match.groupdict()
     year_text = groups.get("year") or (groups.get("short_year") and f"20{groups['short_year']}")
     last = WrittenDate(_parse_day(match["day"]), match["month"], int(year_text or 0) or None)
-    first = replace(last, day=_parse_day(match["first_day"])) if groups.get("first_day") else None
-    return DateMention(match.start(), match.end(), first, last)
+    if groups.get("first_day"):
+        first = replace(last, day=_parse_day(match["first_day"]))
+        return DateMention(match.start(), match.end(), first, last)
+    return DateMention(
+        match.start(), match.end(), None, replace(last, weekday=_find_weekday(match))
+    )
+
+
+def _find_weekday(date_match: re.Match[str]) -> int | None:
+    start = date_match.start()
+    match = _WEEKDAY_BEFORE.search(date_match.string, max(0, start - _MAX_WEEKDAY_LENGTH), start)
+    return _WEEKDAY_NAMES.index(match["weekday"]) if match else None
 
 
 def _parse_day(day: str) -> int:

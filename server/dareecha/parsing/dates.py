@@ -1,5 +1,6 @@
 """Picks the deadline, start date and end date of a post."""
 
+import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from datetime import date
@@ -11,13 +12,14 @@ from dareecha.parsing.date_mentions import (
     resolve_date,
 )
 from dareecha.parsing.date_roles import DateRole, classify_date
-from dareecha.parsing.folding import split_sentences
+from dareecha.parsing.folding import fold_text, split_sentences
 from dareecha.parsing.links import remove_links
 
 _MAX_CUE_DISTANCE = 240
 _MAX_HEADING_LENGTH = 60
 # More dates than this in one role make a timetable, from which no single date can be chosen.
 _MAX_DATES_PER_ROLE = 6
+_TITLE_YEAR = re.compile(r" (20\d\d)(?:-\d{2,4})?$")
 
 
 @dataclass(frozen=True)
@@ -27,7 +29,7 @@ class PostDates:
     end_date: date | None
 
 
-def extract_dates(text: str, *, today: date) -> PostDates:
+def extract_dates(text: str, *, title: str | None, today: date) -> PostDates:
     """Return each date that `text` states unambiguously; a past deadline is omitted."""
     mentions: dict[DateRole, list[DateMention]] = {role: [] for role in DateRole}
     for role, mention in _classify_mentions(text):
@@ -35,9 +37,14 @@ def extract_dates(text: str, *, today: date) -> PostDates:
 
     # A year-less date follows the date of the post, which may be years old.
     publications = {item.last for item in mentions[DateRole.PUBLICATION] if item.last.year}
-    posted_on = min(_resolve_unique(publications, anchor=today, earliest=date.min) or today, today)
+    published_on = _resolve_unique(publications, anchor=today, earliest=date.min)
+    posted_on = min(published_on or _find_title_year_end(title) or today, today)
 
-    deadlines = mentions[DateRole.EXTENDED_DEADLINE] or mentions[DateRole.DEADLINE]
+    deadlines = (
+        mentions[DateRole.EXTENDED_DEADLINE]
+        or mentions[DateRole.DEADLINE]
+        or mentions[DateRole.HARD_COPY_DEADLINE]
+    )
     deadline = _resolve_unique(
         {mention.last for mention in deadlines}, anchor=posted_on, earliest=today
     )
@@ -49,10 +56,17 @@ def extract_dates(text: str, *, today: date) -> PostDates:
     return PostDates(deadline, start_date, end_date)
 
 
+def _find_title_year_end(title: str | None) -> date | None:
+    """Return 31 December of the year that ends `title`, as in "Merit Scholarship 2025"."""
+    match = _TITLE_YEAR.search(fold_text(title or ""))
+    return date(int(match[1]), 12, 31) if match else None
+
+
 def _classify_mentions(text: str) -> Iterator[tuple[DateRole, DateMention]]:
     heading = ""
     for sentence in split_sentences(remove_links(text)):
         mentions = list_date_mentions(sentence)
+        role = None
         for index, mention in enumerate(mentions):
             previous_end = mentions[index - 1].end if index else 0
             next_start = mentions[index + 1].start if index + 1 < len(mentions) else len(sentence)
@@ -60,7 +74,9 @@ def _classify_mentions(text: str) -> Iterator[tuple[DateRole, DateMention]]:
             after = sentence[mention.end : min(next_start, mention.end + _MAX_CUE_DISTANCE)]
             if index == 0 and _is_date_prefix(before):
                 before = f"{heading} {before}"
-            yield classify_date(before, after, is_range=mention.first is not None), mention
+            is_range = mention.first is not None
+            role = classify_date(before, after, is_range=is_range, previous_role=role)
+            yield role, mention
         heading = sentence if not mentions and _is_heading(sentence) else ""
 
 

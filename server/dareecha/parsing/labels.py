@@ -54,7 +54,11 @@ _BARE_LABEL = compile_pattern(
     r"(?:eligibility(?: criteria)?|qualification|benefits|location|venue|اہلیت|مقام) "
     r"(?!(?:of|is|are|will|for|and|to|in|criteria|required|includes?|کا|کی|کے|پر|اور)\b)"
 )
-_LINE_BOUNDARY = compile_pattern(r"\n| \| |(?<!\d)(?<!\bno)[.۔] (?=[^\W\d][\w ]{1,24}: )")
+# Job boards list alternative degrees as "Bachelor | Master", which is one value.
+_DEGREE = r"(?:matric|intermediate|bachelor|master|[bm]\.?(?:a|s|sc|ba|com|ed)|m\.?phil|phd|dae)"
+_LINE_BOUNDARY = compile_pattern(
+    rf"\n| \| (?!{_DEGREE}(?:$|\n| \| ))|(?<!\d)(?<!\bno)[.۔] (?=[^\W\d][\w ]{{1,24}}: )"
+)
 _UNKNOWN_LABEL = re.compile(r"[^\W\d][^:]{1,40}:(?!//)")
 _LIST_ITEM = re.compile(r"[•·\-]|\d{1,2}[.)] ")
 _CALL_TO_ACTION = compile_pattern(

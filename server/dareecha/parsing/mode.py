@@ -15,6 +15,7 @@ _ACTIVITY = (
 _GAP = r"(?: (?!appl|regist|form|for\b|portal|test|اپلائی|درخواست|رجسٹریشن|فارم)[\w-]{1,20}){0,3}"
 _NOT_APPLYING = r"(?<!apply )(?<!register )(?<!submit )(?<!submitted )(?<!not )(?<!no )"
 _BOTH = rf"{_ONLINE} ?(?:and|&|\+|/) ?{_ONSITE}|{_ONSITE} ?(?:and|&|\+|/) ?{_ONLINE}"
+_VENUE_AND_ONLINE = compile_terms(rf"(?<!zoom )(?:and|&|\+) {_ONLINE}(?=$|\n)")
 _LABELLED_PATTERNS = {
     Mode.HYBRID: compile_terms(r"hybrid|blended|ہائبرڈ", _BOTH),
     Mode.ONLINE: compile_terms(rf"{_ONLINE}(?! areas?)|zoom|google meet|زوم"),
@@ -45,6 +46,8 @@ def extract_mode(text: str, sections: list[Section]) -> Mode | None:
     labelled_sections = filter_sections(sections, Label.MODE, Label.LOCATION)
     labelled_text = fold_text("\n".join(section.value for section in labelled_sections))
     modes = {mode for mode, pattern in _LABELLED_PATTERNS.items() if pattern.search(labelled_text)}
+    if Mode.ONLINE in modes and _VENUE_AND_ONLINE.search(labelled_text):
+        return Mode.HYBRID
     if not modes:
         folded_text = remove_links(text)
         modes = {mode for mode, pattern in _TEXT_PATTERNS.items() if pattern.search(folded_text)}

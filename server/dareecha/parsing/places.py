@@ -24,8 +24,10 @@ _LOCATIVE_AFTER = compile_pattern(r" (?:میں|mein|district)\b")
 _NOT_A_TOWN_AFTER = compile_pattern(r" (?:road|rd|division|gladiators|روڈ|ڈویژن)\b")
 _DISTRICT_SEPARATOR = compile_pattern(r"(?:, ?| \(| )(?:district |ضلع )?")
 _NOT_A_LOCATION = compile_terms(
-    r"domiciled?|head office|p\.? ?o\.? box|(?:test|exam) cent(?:er|re)s?|ڈومیسائل"
+    r"domiciled?|head office|p\.? ?o\.? box|(?:test|exam) cent(?:er|re)s?|ڈومیسائل",
+    r"speakers?|chief guest|مہمان خصوصی",
 )
+_HASHTAG = re.compile(r"#\w+")
 _PROVINCE_WIDE = compile_terms(
     r"(?:across|throughout|all over|anywhere in) balochistan",
     r"all(?: (?:the )?districts)?(?: of| in)? balochistan",
@@ -72,7 +74,7 @@ def extract_city(title: str | None, sections: list[Section]) -> str | None:
 
     free_text = "\n".join(section.value for section in filter_sections(sections, None, Label.MODE))
     sentences = (s for s in split_sentences(free_text) if not _NOT_A_LOCATION.search(fold_text(s)))
-    slugs = _find_slugs("\n".join(sentences))
+    slugs = _find_slugs(_HASHTAG.sub("", "\n".join(sentences)))
     # An unknown labelled location, or a passing mention of another province, proves nothing.
     if location or len(slugs) != 1 or OUTSIDE_BALOCHISTAN in slugs:
         return None

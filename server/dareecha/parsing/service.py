@@ -32,7 +32,7 @@ def parse_post(text: str, *, today: date) -> ParsedOpportunity:
     sections = split_sections(cleaned_text)
     title = extract_title(sections, max_length=_MAX_TITLE_LENGTH)
     description = _truncate_text(cleaned_text, _MAX_DESCRIPTION_LENGTH)
-    dates = extract_dates(cleaned_text, today=today)
+    dates = extract_dates(cleaned_text, title=title, today=today)
     return ParsedOpportunity(
         title=_filter_valid(title, _TITLE),
         category=extract_category(title, cleaned_text),

@@ -7,12 +7,16 @@ from dareecha.parsing.links import list_links
 
 _MAX_LEADING_SECTION_COUNT = 5
 _PREAMBLE = compile_terms(
-    r"a[sa]{1,3}lam[a-z -]{0,6}(?:a?lai?[ck]um|ale[iy]?kum)(?: everyone| all)?|salam|aoa|bismillah",
-    r"(?:hello|hi|dear) ?(?:all|everyone|friends|students|members)?",
+    r"a[sa]{1,3}lam[a-z -]{0,6}(?:a?lai?[ck]um|ale[iy]?kum)|salam|aoa|bismillah",
+    r"hello|hi|dear|all|everyone|friends|students|members|dosto|sathiyo|دوستو|ساتھیو",
     r"(?:good|great|big) news|attention(?: please| students)?|urgent(?:ly)?|breaking|reminder",
     r"(?:important |new )?(?:announcement|notice|update)|we(?: are|'re) hiring|(?:now )?hiring",
     r"(?:new )?(?:jobs?|career|vacancy|scholarship|opportunity) (?:alert|opportunity|announcement)",
     r"(?:last date|deadline|date) extended|situations? vacant|apply now",
+    r"walk[- ]in interviews?|zar(?:oo|u)rat hai|ضرورت ہے|آسامیاں خالی ہیں",
+    r"(?:government|govt\.?) of (?:balochistan|pakistan)|حکومت (?:بلوچستان|پاکستان)",
+    r"^(?:office of the|dated|(?:advertisement|advt\.?|ad) no\.?) .*|corrigendum|khush ?khabri",
+    r"(?:only|just|last) \w{1,5} days?(?: left| to go| remaining)?",
     r"بسم اللہ(?: الرحم\S{1,3} الرحیم)?|ا?ل?سلام و? ?علیکم(?: و ?رحمت?ہ? اللہ)?(?: و ?برکاتہ)?",
     r"خوش ?خبری|(?:ضروری|اہم) (?:اعلان|اطلاع)|توجہ فرمائیں|اشتہار",
 )

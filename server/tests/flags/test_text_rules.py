@@ -27,6 +27,9 @@ def test_list_text_flags_returns_expected_codes(post):
         "Pay Rs 1000 via JazzCash at +92 300 0000000 to confirm your seat",
         "Is number par 1000 rupay easypaisa karein",
         "رجسٹریشن فیس اس نمبر پر جاز کیش کریں",
+        "Registration fee Rs 500 by Easypaisa. Call 0300-0000000",
+        "Send 1000 to Raast ID 03000000000 for your interview letter",
+        "Pay 50 USDT to my Binance account to activate tasks",
     ],
 )
 def test_list_text_flags_detects_personal_payment(text):
@@ -41,6 +44,8 @@ def test_list_text_flags_detects_personal_payment(text):
         "No fee, just tell us the OTP.",
         "Send CNIC front and back to 03000000000",
         "Apne shanakhti card ki tasveer bhejein",
+        "Apna easypaisa pin btaen",
+        "ID card ki copy bhej do is number pe",
         "موبائل پر آنے والا کوڈ ہمیں بتائیں",
     ],
 )
@@ -70,6 +75,9 @@ def test_list_text_flags_detects_messaging_only_contact(text):
         "Pay the Rs 500 test fee via Easypaisa, JazzCash or any bank.",
         "The stipend of Rs 5,000 is sent to your JazzCash account.",
         "JazzCash is hiring agents. Send your CV to 0300 0000000.",
+        "No registration fee and the stipend comes by Easypaisa. Call 0300-0000000",
+        "Koi registration fees nahi, salary JazzCash se milegi. Call 0300-0000000",
+        "Send two photos and a CNIC copy by post to the Registrar",
         "Never share your OTP or PIN with anyone.",
         "Do not send money by Easypaisa to 0300 0000000 or any other number.",
         "We will never ask you to send Rs 500 by JazzCash.",
