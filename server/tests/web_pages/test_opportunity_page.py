@@ -166,4 +166,4 @@ async def test_page_of_unknown_id_is_html_404(client, opportunity_id):
     response = await client.get(f"/o/{opportunity_id}")
 
     assert response.status_code == 404
-    assert "find this listing</h1>" in response.text
+    assert "find this post</h1>" in response.text
