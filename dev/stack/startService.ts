@@ -19,6 +19,7 @@ export interface Service {
 
 const startupTimeoutMs = 120_000;
 const pollIntervalMs = 100;
+const maxRecentOutputLength = 20_000;
 
 function isReady(url: string): Promise<boolean> {
   return new Promise((resolve) => {
@@ -36,8 +37,14 @@ export async function startService(options: ServiceOptions): Promise<Service> {
     cwd,
     env: { ...process.env, ...env },
     all: true,
+    buffer: false,
     reject: false,
     stdin: 'ignore',
+  });
+  // The output must always be read: a child process blocks once its pipe is full.
+  let recentOutput = '';
+  child.all?.on('data', (chunk) => {
+    recentOutput = `${recentOutput}${chunk}`.slice(-maxRecentOutputLength);
   });
   if (output) child.all?.pipe(output, { end: false });
 
@@ -50,7 +57,7 @@ export async function startService(options: ServiceOptions): Promise<Service> {
   while (!(await isReady(readinessUrl))) {
     if (child.exitCode !== null || child.signalCode !== null || Date.now() > deadline) {
       await stop();
-      throw new Error(`${readinessUrl} did not become ready. Output:\n${(await child).all}`);
+      throw new Error(`${readinessUrl} did not become ready. Output:\n${recentOutput}`);
     }
     await sleep(pollIntervalMs);
   }
