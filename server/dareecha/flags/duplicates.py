@@ -1,9 +1,11 @@
 """Finds the other submissions that have an opportunity's link, or its title, city and deadline."""
 
 from collections.abc import Sequence
-from typing import Any
+from datetime import date, datetime
+from typing import NamedTuple
+from uuid import UUID
 
-from sqlalchemy import Row, func, select, tuple_, union
+from sqlalchemy import func, select, tuple_, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dareecha.flags.schemas import DuplicateReference, Flag, FlagCode
@@ -14,18 +16,21 @@ from dareecha.opportunities.redaction import redact_contacts
 
 MAX_DUPLICATE_COUNT = 3
 
-CandidateRow = Row[*tuple[Any, ...]]
 
-_SELECT_CANDIDATES = select(
-    Opportunity.id,
-    Opportunity.title,
-    Opportunity.status,
-    Opportunity.archive_reason,
-    Opportunity.created_at,
-    Opportunity.link_key,
-    Opportunity.city,
-    Opportunity.deadline,
-).where(Opportunity.status != OpportunityStatus.WITHDRAWN)
+class CandidateRow(NamedTuple):
+    id: UUID
+    title: str
+    status: OpportunityStatus
+    archive_reason: ArchiveReason | None
+    created_at: datetime
+    link_key: str | None
+    city: str
+    deadline: date
+
+
+_SELECT_CANDIDATES = select(*(getattr(Opportunity, name) for name in CandidateRow._fields)).where(
+    Opportunity.status != OpportunityStatus.WITHDRAWN
+)
 
 
 async def list_duplicate_candidates(
@@ -54,19 +59,26 @@ async def list_duplicate_candidates(
         ),
     )
     result = await session.execute(statement.order_by(statement.selected_columns.created_at.desc()))
-    return result.all()
+    return [CandidateRow(*row) for row in result]
 
 
 def list_duplicate_flags(
     opportunity: Opportunity, candidates: Sequence[CandidateRow]
 ) -> list[Flag]:
+    link_key, city, deadline = opportunity.link_key, opportunity.city, opportunity.deadline
+    related_candidates = [
+        candidate
+        for candidate in candidates
+        if (link_key and candidate.link_key == link_key)
+        or (candidate.city == city and candidate.deadline == deadline)
+    ]
     flags = [
         Flag(
             code=FlagCode.DUPLICATE_OPPORTUNITY,
             matched_text=matched_text,
             duplicate=_build_reference(candidate),
         )
-        for candidate in candidates
+        for candidate in related_candidates
         if (matched_text := _find_shared_text(opportunity, candidate))
     ]
     return flags[:MAX_DUPLICATE_COUNT]
@@ -84,7 +96,5 @@ def _find_shared_text(opportunity: Opportunity, candidate: CandidateRow) -> str 
         return None
     if opportunity.link_key and opportunity.link_key == candidate.link_key:
         return opportunity.apply_url
-    if (opportunity.city, opportunity.deadline) != (candidate.city, candidate.deadline):
-        return None
     is_same_title = is_near_identical_title(opportunity.title, candidate.title)
     return opportunity.title if is_same_title else None

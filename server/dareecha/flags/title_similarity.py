@@ -2,6 +2,7 @@
 
 import re
 from difflib import SequenceMatcher
+from functools import lru_cache
 
 from dareecha.parsing.cleaning import normalize_characters
 from dareecha.parsing.folding import compile_pattern, fold_text
@@ -28,13 +29,21 @@ def is_near_identical_title(title: str, other_title: str) -> bool:
     )
 
 
-def _split_words(title: str) -> set[str]:
-    words = set(_WORD.findall(fold_text(normalize_characters(title))))
-    return {word for word in words if not _FILLER_WORD.fullmatch(word)} or words
+# A page of the queue compares each title with many others.
+@lru_cache(2048)
+def _split_words(title: str) -> frozenset[str]:
+    words = frozenset(_WORD.findall(fold_text(normalize_characters(title))))
+    return frozenset(word for word in words if not _FILLER_WORD.fullmatch(word)) or words
 
 
-def _has_similar_word(word: str, candidates: set[str]) -> bool:
-    return word.isalpha() and any(
-        SequenceMatcher(None, word, candidate).ratio() >= _MIN_WORD_SIMILARITY
-        for candidate in candidates
+def _has_similar_word(word: str, candidates: frozenset[str]) -> bool:
+    return word.isalpha() and any(_is_similar_word(word, candidate) for candidate in candidates)
+
+
+def _is_similar_word(word: str, other_word: str) -> bool:
+    # A letter that only one word has cannot match, which rules out most pairs cheaply.
+    max_similarity = 1 - len(set(word) ^ set(other_word)) / (len(word) + len(other_word))
+    return (
+        max_similarity >= _MIN_WORD_SIMILARITY
+        and SequenceMatcher(None, word, other_word).ratio() >= _MIN_WORD_SIMILARITY
     )

@@ -2,12 +2,14 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 from itertools import groupby
 
 from dareecha.parsing.folding import compile_pattern, fold_text
 
 # Unicode normalization is quadratic in the length of a run of combining marks.
 _MAX_COMBINING_RUN_LENGTH = 4
+_CHARACTER_CACHE_SIZE = 1024
 _INVISIBLE_CATEGORIES = frozenset({"Cc", "Cf", "Cs", "Co", "Me"})
 _EMOJI_CATEGORIES = frozenset({"So", "Cn"})
 _TEXT_SYMBOL = re.compile("[°℃℉№\u060e-\u060f\u3380-\u33df]")
@@ -55,6 +57,7 @@ def _clean_line(line: str) -> str:
     return line if any(character.isalnum() for character in line) else ""
 
 
+@lru_cache(_CHARACTER_CACHE_SIZE)
 def _replace_character(character: str) -> str:
     category = unicodedata.category(character)
     is_emoji = category in _EMOJI_CATEGORIES and not _TEXT_SYMBOL.match(character)
@@ -72,6 +75,7 @@ def _truncate_combining_runs(line: str) -> str:
     )
 
 
+@lru_cache(_CHARACTER_CACHE_SIZE)
 def _decomposes_to_combining_mark(character: str) -> bool:
     return unicodedata.combining(unicodedata.normalize("NFKD", character)[0]) > 0
 
