@@ -81,6 +81,10 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'The dev entry injects what the browser preview needs.',
         },
+        {
+          selector: "MemberExpression[object.name='router'][property.name='push']",
+          message: 'Use router.navigate: a double tap on router.push opens the screen twice.',
+        },
       ],
     },
   },
