@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { acceptPostingRules, fillSubmitForm, pressButton } from '@tests/support/submitForm';
@@ -22,7 +22,7 @@ test('a valid submission is Pending in My submissions and absent from the feed',
   expect(app.getPathname()).toBe('/submissions');
 
   // The feed is newest first, so an approved submission would be on its first page.
-  const { items } = await callApi(null, 'GET', '/opportunities');
+  const { items } = await act(() => callApi(null, 'GET', '/opportunities'));
   await app.restart({ url: '/' });
   await screen.findAllByText(items[0].title);
   expect(items.map((item) => item.title)).not.toContain(title);

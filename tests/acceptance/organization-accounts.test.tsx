@@ -1,25 +1,32 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-import type { PageMyOrganization } from '@/api/generated';
+import { pressButton, typeText } from '@tests/support/submitForm';
 
 import { callApi } from './support/backend';
 import { launchApp } from './support/launchApp';
 import { signIn } from './support/signIn';
 
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function pressRadio(name) {
+  const radio = await screen.findByRole('radio', { name });
+  await act(async () => fireEvent.press(radio));
+}
+
+async function approveRequest(user) {
+  const { items } = await callApi(user, 'GET', '/me/organizations');
+  const path = `/moderation/organizations/${items[0].id}/approve`;
+  await callApi(await signIn('moderator'), 'POST', path, {});
 }
 
 async function sendRequest(name: string) {
-  await pressControl('button', 'Add your organization');
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  await pressControl('radio', 'NGO');
-  await pressControl('button', 'City');
-  fireEvent.changeText(await screen.findByLabelText('Search city or district'), 'Turbat');
-  await pressControl('radio', /^Turbat/);
-  fireEvent.changeText(screen.getByLabelText('Description'), 'Runs weekend reading groups.');
-  await pressControl('button', 'Send for review');
+  await pressButton('Add your organization');
+  await typeText('Name', name);
+  await pressRadio('NGO');
+  await pressButton('City');
+  await typeText('Search city or district', 'Turbat');
+  await pressRadio(/^Turbat/);
+  await typeText('Description', 'Runs weekend reading groups.');
+  await pressButton('Send for review');
 }
 
 test('an approved request lets its requester edit and then leave the organization', async () => {
@@ -29,24 +36,18 @@ test('an approved request lets its requester edit and then leave the organizatio
   await sendRequest(name);
   await screen.findByText('Pending');
 
-  const { items } = await callApi<PageMyOrganization>(user, 'GET', '/me/organizations');
-  await callApi(
-    await signIn('moderator'),
-    'POST',
-    `/moderation/organizations/${items[0]?.id}/approve`,
-    {},
-  );
+  await act(() => approveRequest(user));
   await app.restart({ url: '/organizations/mine' });
-  await pressControl('button', `${name}, Member`);
+  await pressButton(`${name}, Member`);
 
-  await pressControl('button', 'Edit description and logo');
-  fireEvent.changeText(await screen.findByLabelText('Description'), 'Now also runs a library.');
-  await pressControl('button', 'Save');
+  await pressButton('Edit description and logo');
+  await typeText('Description', 'Now also runs a library.');
+  await pressButton('Save');
   await screen.findByText('Changes saved.');
   expect(await screen.findByText('Now also runs a library.')).toBeOnTheScreen();
 
-  await pressControl('button', 'Leave organization');
-  await pressControl('button', 'Leave');
+  await pressButton('Leave organization');
+  await pressButton('Leave');
   await screen.findByText(`You left ${name}.`);
   await waitFor(() => expect(screen.queryByText("You're a member")).toBeNull());
 });

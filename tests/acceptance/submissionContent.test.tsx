@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import {
@@ -13,9 +13,12 @@ import { callApi } from './support/backend';
 import { launchApp } from './support/launchApp';
 import { signIn } from './support/signIn';
 
-async function getOnlySubmission(user) {
-  const { items } = await callApi(user, 'GET', '/me/submissions');
-  return callApi(user, 'GET', `/me/submissions/${items[0].id}`);
+/** Runs inside `act`, because the mounted app keeps updating during the requests. */
+function getOnlySubmission(user) {
+  return act(async () => {
+    const { items } = await callApi(user, 'GET', '/me/submissions');
+    return callApi(user, 'GET', `/me/submissions/${items[0].id}`);
+  });
 }
 
 test('an image, an encoded link and a date are unchanged by an edit', async () => {
