@@ -82,6 +82,12 @@ async def test_page_has_notice_for_a_government_link(get_page, apply_url, has_no
     assert ("is unofficial" in response.text) == has_notice
 
 
+async def test_government_notice_precedes_the_heading(get_page):
+    response = await get_page(category=Category.GOVERNMENT_PROGRAM)
+
+    assert response.text.index("is unofficial") < response.text.index("<h1")
+
+
 async def test_page_escapes_user_text(get_page, session):
     markup = '"><script>alert(1)</script>{{ 7 * 7 }}'
     organization = await create_organization(session, name=markup)

@@ -42,6 +42,7 @@ header { justify-content: space-between; padding: 10px 0; }
 header a, footer a { display: inline-block; min-width: 44px; padding: 10px 0; }
 header b { display: flex; align-items: center; gap: 10px; font-size: 1.25rem; }
 footer { margin-top: 16px; color: var(--secondary); font-size: 0.8125rem; }
+footer p { width: 100%; }
 main, .body { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
 h1 { font-size: 1.375rem; line-height: 1.4; }
 h2 { font-size: 1.0625rem; }

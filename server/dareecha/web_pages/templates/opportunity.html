@@ -17,6 +17,7 @@
 {% endblock %}
 {% block main %}
 {% if state %}<p class="notice"><b>{{ state.title }}</b><br>{{ state.hint }}</p>{% endif %}
+{% if is_government %}<p class="notice">{{ labels.government_notice }}</p>{% endif %}
 <article class="card">
   {% if opportunity.image_url %}
   <a href="{{ opportunity.image_url }}"><img src="{{ opportunity.thumbnail_url }}" alt="{{ labels.image }}"></a>
@@ -40,7 +41,6 @@
     {{ app_buttons("o/" ~ opportunity.id) }}
   </div>
 </article>
-{% if is_government %}<p class="notice">{{ labels.government_notice }}</p>{% endif %}
 {% for name, text in texts.items() %}
 <section class="card body">
   <h2>{{ labels[name] }}</h2>
