@@ -40,6 +40,16 @@ scene('met, unmet and unknown criteria', async ({ page, app, t, capture }) => {
   await capture('eligibility-mixed');
 });
 
+scene('profile that nothing fits', async ({ page, app, t, capture }) => {
+  const profile = await app.callApi<object>('student', 'GET', '/me/profile');
+  await app.stubRoute('/me/profile', { ...profile, interests: ['falconry'] });
+  await app.signIn('student');
+  await app.open('/');
+  await page.getByRole('button', { name: t('feed:forYou') }).click();
+  await page.getByText(t('eligibility:forYou.empty.title')).waitFor();
+  await capture('for-you-empty');
+});
+
 scene('visitor', async ({ page, app, t, capture }) => {
   await app.open('/');
   await page.getByText(matchingTitle).first().click();

@@ -59,7 +59,7 @@ export function EligibilityCard({
         text={text}
         status={status}
         note={t(`addField.${field}`)}
-        onPress={() => requireSignIn('id', () => router.push(getProfileFieldHref(field)))}
+        onPress={() => requireSignIn('id', () => router.navigate(getProfileFieldHref(field)))}
       />
     );
   }

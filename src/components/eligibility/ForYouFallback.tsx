@@ -36,7 +36,7 @@ export function ForYouFallback({ forYou, skeleton }: ForYouFallbackProps): React
           message={t('forYou.noProfile.message')}
           action={{
             label: t('forYou.noProfile.action'),
-            onPress: () => router.push('/onboarding'),
+            onPress: () => router.navigate('/onboarding'),
           }}
         />
       );
@@ -48,7 +48,7 @@ export function ForYouFallback({ forYou, skeleton }: ForYouFallbackProps): React
           message={t('forYou.empty.message')}
           action={{
             label: t('forYou.empty.action'),
-            onPress: () => router.push(getProfileFieldHref('interests')),
+            onPress: () => router.navigate(getProfileFieldHref('interests')),
           }}
         />
       );

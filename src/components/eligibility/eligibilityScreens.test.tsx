@@ -1,7 +1,9 @@
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
+import { defineRoute } from '@dev/fakeServer/defineRoute';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
 import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import type { MyProfile } from '@/api/generated';
 import { useOpportunityCache } from '@/offline/opportunityCache';
@@ -110,4 +112,16 @@ test('For you recovers with Retry after the first sync fails', async () => {
   fireEvent.press(retryButton);
 
   expect(await screen.findByText('Nothing for you just yet')).toBeOnTheScreen();
+});
+
+test('For you shows the refresh indicator while a pull to refresh is syncing', async () => {
+  const app = await launch('/', buildProfile({ city: 'turbat' }));
+  await selectForYouChip();
+  await screen.findByText('Coastal grant');
+  await waitFor(() => expect(useOpportunityCache.getState().syncedAt).not.toBeNull());
+  app.server.addRoutes([defineRoute('GET', '/sync/manifest', () => new Promise(() => undefined))]);
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  await waitFor(() => expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(true));
 });

@@ -28,6 +28,7 @@ export function ForYouList({ filters }: { filters: FeedFilters }): ReactElement 
       data={forYou.opportunities}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <OpportunityListCard opportunity={item} />}
+      refreshing={forYou.isRefreshing}
       onRefresh={forYou.retry}
       ListHeaderComponent={forYou.opportunities.length > 0 ? header : null}
       ListEmptyComponent={<ForYouFallback forYou={forYou} skeleton={<OpportunityListSkeleton />} />}

@@ -16,10 +16,11 @@ export interface ForYouList {
   opportunities: OpportunitySummary[];
   status: QueryStatus | 'signedOut' | 'noProfile';
   error: Error | null;
+  isRefreshing: boolean;
   retry: () => void;
 }
 
-async function waitForFirstSync(): Promise<number> {
+async function waitForSync(): Promise<number> {
   await startOpportunitySync().completion;
   const { syncedAt } = useOpportunityCache.getState();
   if (syncedAt === null) throw new Error('The first opportunity sync did not complete');
@@ -38,13 +39,13 @@ export function useForYouOpportunities(filters: OpportunityFilters = {}): ForYou
   const city = filters.region ? null : (filters.city ?? profile?.city);
   const { opportunities: cards, isLoaded, syncedAt } = useCachedOpportunities({ ...filters, city });
   const entries = useOpportunityCache((cache) => cache.entries);
-  const firstSync = useQuery({
-    queryKey: ['firstOpportunitySync'],
-    queryFn: waitForFirstSync,
+  const sync = useQuery({
+    queryKey: ['opportunitySync'],
+    queryFn: waitForSync,
     enabled: Boolean(profile) && isLoaded && syncedAt === null,
     retry: false,
   });
-  const firstSyncStatus = useQueryStatus(firstSync);
+  const syncStatus = useQueryStatus(sync);
 
   const opportunities = useMemo(() => {
     if (!profile) return [];
@@ -59,12 +60,14 @@ export function useForYouOpportunities(filters: OpportunityFilters = {}): ForYou
     if (!profile) return 'noProfile';
     if (opportunities.length > 0) return 'ready';
     if (!isLoaded) return 'loading';
-    return syncedAt === null ? firstSyncStatus : 'ready';
+    return syncedAt === null ? syncStatus : 'ready';
   }
 
   function retry(): void {
-    void (profile ? firstSync.refetch() : refetch());
+    void (profile ? sync.refetch() : refetch());
   }
 
-  return { opportunities, status: getStatus(), error, retry };
+  // The first sync shows a skeleton in place of the refresh indicator.
+  const isRefreshing = sync.isFetching && syncedAt !== null;
+  return { opportunities, status: getStatus(), error, isRefreshing, retry };
 }
