@@ -87,6 +87,33 @@ scene('alert settings', async ({ page, app, t, capture }) => {
   await capture('alerts-denied');
 });
 
+scene('alert cities and failures', async ({ page, app, t, capture }) => {
+  await app.open('/settings/alerts');
+  await page.getByText(t('auth:reasons.alerts.title')).waitFor();
+  await capture('alerts-signed-out');
+
+  await app.signIn('student');
+  await app.failRoute('/me/notification-preferences');
+  await app.open('/settings/alerts');
+  const retryButton = page.getByRole('button', { name: t('actions.retry') });
+  await retryButton.waitFor();
+  await capture('alerts-error');
+
+  await app.goOnline();
+  await retryButton.click();
+  await page.getByRole('button', { name: t('notifications:alerts.chooseCities') }).click();
+  await page.getByRole('searchbox').last().waitFor();
+  await capture('alerts-cities');
+});
+
+scene('notifications at 200% text', async ({ page, app, t, capture }) => {
+  await app.setFontScale(2);
+  await app.signIn('student');
+  await app.open('/notifications');
+  await page.getByText(t('notifications:markAllRead')).waitFor();
+  await capture('notifications-large-text');
+});
+
 scene('announcement', async ({ page, app, t, capture }) => {
   const reviewButton = page.getByRole('button', { name: t('notifications:announcement.review') });
   await app.signIn('moderator');

@@ -50,6 +50,27 @@ scene('saved items that are not open', async ({ page, app, t, capture }) => {
   await capture('saved-applied-empty');
 });
 
+scene('saved offline before the list has loaded', async ({ page, app, t, capture }) => {
+  const title = 'Fully Funded Master';
+  await app.signInAsNewUser();
+  await app.failRoute('/saved');
+  await app.open(`/o/${await app.findOpportunityId(title)}`);
+  const saveLabel = new RegExp(t('saved:button.save', { title: `.*${title}.*` }));
+  await page.getByRole('button', { name: saveLabel }).last().click();
+  await app.goOffline();
+  await app.open('/saved');
+  await page.getByText(t('saved:incomplete')).waitFor();
+  await capture('saved-incomplete');
+});
+
+scene('saved at 200% text', async ({ page, app, t, capture }) => {
+  await app.setFontScale(2);
+  await app.signIn('student');
+  await app.open('/saved');
+  await page.getByRole('button', { name: t('saved:reminders.decline') }).click();
+  await capture('saved-large-text');
+});
+
 scene('swipe to remove', async ({ page, app, t, language, capture }) => {
   const subject = await app.signInAsNewUser();
   const opportunityId = await app.findOpportunityId(scholarshipTitle);
