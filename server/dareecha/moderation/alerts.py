@@ -18,6 +18,8 @@ def select_alert_recipient_ids(opportunity: Opportunity) -> Select[UUID]:
     city_slugs = [opportunity.city]
     if opportunity.city == ALL_BALOCHISTAN:
         city_slugs += CITIES
+    elif opportunity.city in CITIES:
+        city_slugs.append(ALL_BALOCHISTAN)
     cities = NotificationPreference.cities
     return select(NotificationPreference.user_id).where(
         NotificationPreference.categories.contains([opportunity.category.value]),

@@ -40,6 +40,8 @@ async def list_events(session, user):
         (["job"], [], "outside-balochistan", 1),
         (["job"], ["turbat", "gwadar"], "all-balochistan", 1),
         (["job"], ["outside-balochistan"], "all-balochistan", 0),
+        (["job"], ["all-balochistan"], "quetta", 1),
+        (["job"], ["all-balochistan"], "outside-balochistan", 0),
         (["job"], ["turbat"], "quetta", 0),
         (["scholarship"], [], "quetta", 0),
         ([], ["quetta"], "quetta", 0),
