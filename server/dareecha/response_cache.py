@@ -14,6 +14,8 @@ TTL_SECONDS = 5
 MAX_SIZE_BYTES = 16 * 1024 * 1024
 # Covers the key and headers, so that many tiny responses are bounded too.
 ENTRY_OVERHEAD_BYTES = 4096
+# A key holds its query string, so a longer one would not fit in ENTRY_OVERHEAD_BYTES.
+MAX_QUERY_STRING_BYTES = 2500
 
 
 @dataclass(frozen=True)

@@ -5,7 +5,7 @@ from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from dareecha.clock import get_pakistan_date
-from dareecha.response_cache import CachedResponse, ResponseCache
+from dareecha.response_cache import MAX_QUERY_STRING_BYTES, CachedResponse, ResponseCache
 
 # Only routes whose response is identical for every caller.
 PUBLIC_PATHS = frozenset(
@@ -44,7 +44,8 @@ class PublicCacheMiddleware:
                     await send(message)
                 return
             response = _build_cached_response(messages)
-            self.cache.store_response(key, response, generation=generation)
+            if len(scope["query_string"]) <= MAX_QUERY_STRING_BYTES:
+                self.cache.store_response(key, response, generation=generation)
 
         if response.etag in headers.get("if-none-match", ""):
             status, response_headers, body = 304, [(b"etag", response.etag.encode())], b""

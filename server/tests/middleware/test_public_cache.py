@@ -1,4 +1,12 @@
-from dareecha.response_cache import MAX_SIZE_BYTES, CachedResponse, ResponseCache
+from uuid import uuid4
+
+from dareecha.pagination import MAX_PAGE_SIZE
+from dareecha.response_cache import (
+    MAX_QUERY_STRING_BYTES,
+    MAX_SIZE_BYTES,
+    CachedResponse,
+    ResponseCache,
+)
 from tests.factories import create_live_opportunity, create_user
 from tests.opportunities.requests import list_titles
 
@@ -10,6 +18,26 @@ async def test_repeated_public_request_runs_no_query(client, sql_statements):
     await client.get("/opportunities")
 
     assert sql_statements == []
+
+
+async def test_full_sync_batch_is_cached(client, sql_statements):
+    params = {"id": [str(uuid4()) for _ in range(MAX_PAGE_SIZE)]}
+    await client.get("/sync/opportunities", params=params)
+    sql_statements.clear()
+
+    response = await client.get("/sync/opportunities", params=params)
+
+    assert (response.status_code, sql_statements) == (200, [])
+
+
+async def test_response_to_an_oversized_query_string_is_not_cached(client, sql_statements):
+    params = {"unused": "x" * MAX_QUERY_STRING_BYTES}
+    await client.get("/opportunities", params=params)
+    sql_statements.clear()
+
+    response = await client.get("/opportunities", params=params)
+
+    assert (response.status_code, len(sql_statements)) == (200, 1)
 
 
 async def test_approval_clears_the_cache(client, session):
