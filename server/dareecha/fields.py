@@ -9,6 +9,8 @@ from fastapi import Path
 from pydantic import AfterValidator, BeforeValidator, Field, HttpUrl, ValidationError
 from pydantic_core import PydanticCustomError
 
+from dareecha.text import normalize_text
+
 MAX_URL_LENGTH = 2000
 
 _SCHEME = re.compile(r"([a-z][a-z0-9+-]*):(?!\d)", re.IGNORECASE)
@@ -52,7 +54,15 @@ def normalize_https_url(text: str) -> str:
     return url
 
 
-# Place after the length constraints: Annotated[str, Field(max_length=120), SingleLine].
+def remove_duplicate_tags(tags: list[str]) -> list[str]:
+    """Keep the first spelling of the tags that are equal after `normalize_text`."""
+    tags_by_key: dict[str, str] = {}
+    for tag in tags:
+        tags_by_key.setdefault(normalize_text(tag), tag)
+    return list(tags_by_key.values())
+
+
+# Goes after the length constraints: Annotated[str, Field(max_length=120), SingleLine].
 SingleLine = BeforeValidator(_collapse_whitespace)
 HttpsUrl = Annotated[str, Field(max_length=MAX_URL_LENGTH), AfterValidator(normalize_https_url)]
 CalendarDate = Annotated[

@@ -1,7 +1,7 @@
 import pytest
 from pydantic import ValidationError
 
-from dareecha.fields import CalendarDate, HttpsUrl
+from dareecha.fields import CalendarDate, HttpsUrl, remove_duplicate_tags
 from dareecha.schemas import RequestModel
 
 
@@ -57,3 +57,9 @@ def test_unstorable_character_is_refused(text):
 
 def test_blank_optional_text_becomes_none():
     assert ExampleRequest(note=" \u00a0\u200b\n").note is None
+
+
+def test_remove_duplicate_tags_ignores_case_and_arabic_letter_variants():
+    tags = ["Python", "python", "\u06a9تاب", "\u0643تاب"]
+
+    assert remove_duplicate_tags(tags) == ["Python", "\u06a9تاب"]

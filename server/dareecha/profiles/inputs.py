@@ -8,13 +8,13 @@ from pydantic import AfterValidator, BeforeValidator, Field, ValidationInfo, fie
 from pydantic_core import PydanticCustomError
 
 from dareecha.clock import get_pakistan_date
-from dareecha.fields import CalendarDate, HttpsUrl, SingleLine
+from dareecha.fields import CalendarDate, HttpsUrl, SingleLine, remove_duplicate_tags
 from dareecha.locations.schemas import CitySlug, DistrictSlug
 from dareecha.profiles.enums import EducationLevel, Gender
 from dareecha.profiles.phone_numbers import normalize_phone_number
 from dareecha.profiles.schemas import Visibility
 from dareecha.schemas import RequestModel
-from dareecha.text import convert_digits_to_ascii, normalize_text
+from dareecha.text import convert_digits_to_ascii
 
 HANDLE_PATTERN = "^[A-Za-z0-9_]+$"
 
@@ -43,13 +43,6 @@ def _validate_dob(dob: date) -> date:
     return dob
 
 
-def _remove_duplicates(interests: list[str]) -> list[str]:
-    interests_by_key: dict[str, str] = {}
-    for interest in interests:
-        interests_by_key.setdefault(normalize_text(interest), interest)
-    return list(interests_by_key.values())
-
-
 Handle = Annotated[
     str,
     Field(min_length=3, max_length=20, json_schema_extra={"pattern": HANDLE_PATTERN}),
@@ -61,7 +54,7 @@ DisplayName = Annotated[
 ]
 Phone = Annotated[str, Field(max_length=40), AfterValidator(normalize_phone_number)]
 Interest = Annotated[str, Field(min_length=1, max_length=30), SingleLine]
-Interests = Annotated[list[Interest], Field(max_length=20), AfterValidator(_remove_duplicates)]
+Interests = Annotated[list[Interest], Field(max_length=20), AfterValidator(remove_duplicate_tags)]
 Year = Annotated[int, Field(ge=1950, le=2100)]
 
 

@@ -9,11 +9,22 @@ from pydantic import AfterValidator, Field, ValidationInfo, field_validator, mod
 from pydantic_core import PydanticCustomError
 
 from dareecha.clock import get_pakistan_date
-from dareecha.fields import CalendarDate, HttpsUrl, SingleLine, Version, normalize_https_url
+from dareecha.fields import (
+    CalendarDate,
+    HttpsUrl,
+    SingleLine,
+    Version,
+    normalize_https_url,
+    remove_duplicate_tags,
+)
 from dareecha.locations.schemas import OpportunityCitySlug
 from dareecha.opportunities.criteria import EligibilityCriteriaInput
 from dareecha.opportunities.enums import Category, Mode
 from dareecha.schemas import RequestModel
+
+MAX_TITLE_LENGTH = 120
+MAX_DESCRIPTION_LENGTH = 5000
+MAX_SECTION_LENGTH = 2000
 
 _INSECURE_LINK = re.compile(r"\b(?!https:)[a-z]+://\S*|\bjavascript:\S*", re.IGNORECASE)
 
@@ -25,19 +36,12 @@ def _validate_contact(contact: str) -> str:
     return contact
 
 
-def _remove_duplicate_tags(tags: list[str]) -> list[str]:
-    unique_tags: dict[str, str] = {}
-    for tag in tags:
-        unique_tags.setdefault(tag.casefold(), tag)
-    return list(unique_tags.values())
-
-
-Title = Annotated[str, Field(min_length=5, max_length=120), SingleLine]
-Description = Annotated[str, Field(min_length=30, max_length=5000)]
-SectionText = Annotated[str, Field(max_length=2000)]
+Title = Annotated[str, Field(min_length=5, max_length=MAX_TITLE_LENGTH), SingleLine]
+Description = Annotated[str, Field(min_length=30, max_length=MAX_DESCRIPTION_LENGTH)]
+SectionText = Annotated[str, Field(max_length=MAX_SECTION_LENGTH)]
 Contact = Annotated[str, Field(max_length=200), SingleLine, AfterValidator(_validate_contact)]
 Tag = Annotated[str, Field(min_length=1, max_length=30), SingleLine]
-Tags = Annotated[list[Tag], Field(max_length=10), AfterValidator(_remove_duplicate_tags)]
+Tags = Annotated[list[Tag], Field(max_length=10), AfterValidator(remove_duplicate_tags)]
 
 
 class OpportunityInput(RequestModel):

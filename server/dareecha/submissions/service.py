@@ -36,7 +36,7 @@ def _record_rules_acceptance(user: User, *, is_accepted: bool) -> None:
         raise InvalidFieldError(
             field="acceptsPostingRules",
             code="posting_rules_required",
-            message="Accept the posting rules to send your first listing.",
+            message="Accept the posting rules to send your first post.",
         )
     user.posting_rules_accepted_at = get_current_time()
 
