@@ -12,6 +12,7 @@ from dareecha.migrations.runner import upgrade_database
 from dareecha.tables import metadata
 from devtools.databases import create_temporary_database
 from devtools.settings import build_test_settings
+from tests.factories import create_user
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -82,6 +83,17 @@ def create_client(app, session, settings):
         )
 
     return create_signed_in_client
+
+
+@pytest.fixture
+async def user(session):
+    """A user without a profile or a PIN."""
+    return await create_user(session)
+
+
+@pytest.fixture
+async def user_client(create_client, user):
+    return await create_client(user)
 
 
 @pytest.fixture

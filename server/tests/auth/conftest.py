@@ -1,9 +1,3 @@
-from tests.auth.fixtures import (
-    list_revoked_session_ids,
-    minimum_bcrypt_cost,
-    provider,
-    user,
-    user_client,
-)
+from tests.auth.fixtures import list_revoked_session_ids, minimum_bcrypt_cost, provider, user
 
-__all__ = ["list_revoked_session_ids", "minimum_bcrypt_cost", "provider", "user", "user_client"]
+__all__ = ["list_revoked_session_ids", "minimum_bcrypt_cost", "provider", "user"]

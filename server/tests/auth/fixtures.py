@@ -27,11 +27,6 @@ async def user(session, settings, minimum_bcrypt_cost):
 
 
 @pytest.fixture
-async def user_client(create_client, user):
-    return await create_client(user)
-
-
-@pytest.fixture
 async def list_revoked_session_ids(database_url):
     session_ids = []
     connection = await connect_database(database_url)

@@ -25,7 +25,6 @@ from tests.factories import (
     create_organization,
     create_pending_opportunity,
     create_profile,
-    create_user,
     insert_row,
 )
 from tests.faults.polling import wait_until
@@ -38,16 +37,6 @@ SELECT_HAS_WAITING_CONNECTION = text("""
         WHERE datname = current_database() AND wait_event_type = 'Lock'
     )
 """)
-
-
-@pytest.fixture
-async def user(session):
-    return await create_user(session)
-
-
-@pytest.fixture
-async def user_client(create_client, user):
-    return await create_client(user)
 
 
 @pytest.fixture

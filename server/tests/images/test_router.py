@@ -10,18 +10,8 @@ from dareecha.images.limits import MAX_DAILY_UPLOAD_COUNT, MAX_IMAGE_BYTES
 from dareecha.images.models import Image
 from dareecha.images.storage import delete_image_files
 from dareecha.settings import get_settings
-from tests.factories import create_image, create_user
+from tests.factories import create_image
 from tests.images.files import build_jpeg
-
-
-@pytest.fixture
-async def user(session):
-    return await create_user(session)
-
-
-@pytest.fixture
-async def user_client(create_client, user):
-    return await create_client(user)
 
 
 async def upload_file(client, content=None, file_name="photo.jpg"):

@@ -9,16 +9,6 @@ from dareecha.organizations.service import MAX_DAILY_REQUEST_COUNT
 from tests.factories import create_organization, create_user
 
 
-@pytest.fixture
-async def user(session):
-    return await create_user(session)
-
-
-@pytest.fixture
-async def user_client(user, create_client):
-    return await create_client(user)
-
-
 async def post_request(client, **overrides):
     body = {
         "name": "Hingol Youth Forum",

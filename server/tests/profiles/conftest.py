@@ -1,13 +1,6 @@
 import pytest
 
-from tests.factories import create_user
 from tests.profiles.requests import save_profile, set_pin
-
-
-@pytest.fixture
-async def user_client(session, create_client):
-    """A signed-in user without a profile or a PIN."""
-    return await create_client(await create_user(session))
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from itertools import product
 import pytest
 
 from dareecha.profiles.models import Education
-from tests.factories import create_profile, create_user
+from tests.factories import create_profile
 from tests.profiles.requests import get_my_profile, save_profile
 
 # Field -> text that appears in a response only when that field is exposed.
@@ -18,11 +18,6 @@ MARKERS = {
     "phone": ["7654321"],
     "socials": ["markerlink"],
 }
-
-
-@pytest.fixture
-async def user(session):
-    return await create_user(session)
 
 
 @pytest.fixture

@@ -9,22 +9,11 @@ from dareecha.reports.service import MAX_DAILY_REPORT_COUNT
 from tests.factories import (
     create_live_opportunity,
     create_pending_opportunity,
-    create_user,
     insert_row,
 )
 from tests.moderation.requests import commit_edit, list_items, post_archival
 
 GROUPS_PATH = "/moderation/reports"
-
-
-@pytest.fixture
-async def user(session):
-    return await create_user(session)
-
-
-@pytest.fixture
-async def user_client(create_client, user):
-    return await create_client(user)
 
 
 @pytest.fixture

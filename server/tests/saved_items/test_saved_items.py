@@ -16,11 +16,6 @@ from tests.factories import (
 
 
 @pytest.fixture
-async def user_client(session, create_client):
-    return await create_client(await create_user(session))
-
-
-@pytest.fixture
 async def opportunity(session):
     return await create_live_opportunity(session)
 
