@@ -82,3 +82,22 @@ scene('moderation review at 200% text', async ({ page, app, t, capture }) => {
   await page.getByRole('button', { name: t('moderation:review.approve') }).click({ trial: true });
   await capture('moderation-review-large-text');
 });
+
+scene('moderation review states', async ({ page, app, t, capture }) => {
+  const review = await findReview(app, 'Airport Staff');
+  const reviewPath = `${QUEUE_PATH}/${review.id}`;
+  await app.signIn('moderator');
+  await app.stubRoute(QUEUE_PATH, { items: [], nextCursor: null });
+  await app.stallRoute(reviewPath);
+  await app.open(reviewPath);
+  await page.getByText(t('moderation:review.title'), { exact: true }).waitFor();
+  await capture('moderation-review-loading');
+  await app.failRoute(reviewPath);
+  await app.open(reviewPath);
+  await page.getByText(t('error.title')).waitFor();
+  await capture('moderation-review-error');
+  await app.stubRoute(reviewPath, { ...review, deadline: '2020-01-31' });
+  await page.getByRole('button', { name: t('actions.retry') }).click();
+  await page.getByText(t('moderation:review.expired')).waitFor();
+  await capture('moderation-review-expired');
+});

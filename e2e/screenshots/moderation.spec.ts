@@ -38,6 +38,39 @@ scene('moderation tabs', async ({ page, app, t, capture }) => {
   await capture('moderation-organization-correction');
 });
 
+scene('moderation confirmation sheets', async ({ page, app, t, capture }) => {
+  const getButton = (key: string): Locator =>
+    page.getByRole('button', { name: t(key), exact: true }).first();
+  await app.signIn('moderator');
+  await app.open('/moderation');
+  await page.getByRole('tab', { name: t('moderation:tabs.reports') }).click();
+  await getButton('reports:dismiss.action').click();
+  await page.getByText(t('reports:dismiss.title')).waitFor();
+  await capture('moderation-dismiss');
+  await getButton('actions.cancel').click();
+  await page.getByRole('tab', { name: t('moderation:tabs.organizations') }).click();
+  await page.getByText('Astola Youth Forum').click();
+  await getButton('moderation:organizations.decline.action').click();
+  await page.getByText(t('moderation:organizations.decline.hint')).waitFor();
+  await capture('moderation-decline');
+  await getButton('actions.cancel').click();
+  await getButton('actions.back').click();
+  await page
+    .getByRole('searchbox')
+    .last()
+    .fill('Sulaiman Range College of Science and Applied Agriculture');
+  await page
+    .getByRole('button', { name: 'Sulaiman Range College of Science and Applied Agriculture' })
+    .click();
+  await page.getByRole('switch', { name: t('moderation:organizations.verifiedRow') }).click();
+  await page.getByText(t('moderation:organizations.verify.title')).waitFor();
+  await capture('moderation-verify');
+  await getButton('actions.cancel').click();
+  await page.getByRole('switch', { name: t('moderation:organizations.hiddenRow') }).click();
+  await page.getByText(t('moderation:organizations.hide.title')).waitFor();
+  await capture('moderation-hide');
+});
+
 scene('moderation records', async ({ page, app, t, capture }) => {
   const user = await app.callApi<{ id: string }>(await app.signInAsNewUser(), 'GET', '/me');
   await app.callApi('moderator', 'PUT', `/moderation/users/${user.id}/suspension`, {

@@ -96,6 +96,28 @@ scene('submit image and preview', async ({ page, app, t, capture }) => {
   await capture('submit-upload-refused');
 });
 
+scene('submit confirmation sheets', async ({ page, app, t, capture }) => {
+  await app.signIn('student');
+  const { items } = await app.callApi<PageSubmissionSummary>(
+    'student',
+    'GET',
+    '/me/submissions?status=live',
+  );
+  await app.open(`/submit?editId=${items[0]?.id}`);
+  await page.getByRole('textbox', { name: t('submit:fields.title') }).fill('Evening Study Circle');
+  await app.failRoute(`/opportunities/${items[0]?.id}`, 409, 'stale_version');
+  await pressButton(page, t('submit:send'));
+  await pressButton(page, t('submit:warnings.live.confirm'));
+  await page.getByText(t('submit:warnings.stale.title')).waitFor();
+  await capture('submit-stale-edit');
+
+  await app.goOnline();
+  await app.open(`/submit?editId=${items[0]?.id}`);
+  await pressButton(page, t('submit:draft.restart'));
+  await page.getByText(t('submit:draft.discardTitle')).waitFor();
+  await capture('submit-discard-draft');
+});
+
 scene('submit duplicate', async ({ page, app, t, capture }) => {
   await app.signIn('student');
   const { items } = await app.callApi<PageSubmissionSummary>(
