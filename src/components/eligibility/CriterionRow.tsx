@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { spacing, type ColorName } from '@/constants/theme';
-import type { Outcome } from '@/utils/eligibility/Outcome';
+import type { Outcome } from '@/offline/eligibility/Outcome';
 
 const STATUS_ICONS: Record<Outcome['status'], { name: IconName; color: ColorName }> = {
   met: { name: 'check', color: 'success' },

@@ -14,7 +14,7 @@ import {
   type CriterionResult,
   type EligibilityTerms,
   type Verdict,
-} from '@/utils/eligibility/evaluateEligibility';
+} from '@/offline/eligibility/evaluateEligibility';
 
 import { CriterionRow } from './CriterionRow';
 import { formatCriterion } from './formatCriterion';

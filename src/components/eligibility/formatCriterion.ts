@@ -1,7 +1,7 @@
 import type { EligibilityCriteria } from '@/api/generated';
 import type { Language } from '@/constants/languages';
 import { i18n } from '@/locales';
-import type { CriterionField } from '@/utils/eligibility/evaluateEligibility';
+import type { CriterionField } from '@/offline/eligibility/evaluateEligibility';
 import { ALL_BALOCHISTAN, getDistrictName } from '@/utils/locations';
 
 /** Returns "Gwadar, Kech or Awaran"; an empty string for no districts. */

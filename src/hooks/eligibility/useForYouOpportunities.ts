@@ -10,7 +10,7 @@ import type { OpportunityFilters } from '@/offline/filterOpportunities';
 import { useOpportunityCache } from '@/offline/opportunityCache';
 import { startOpportunitySync } from '@/offline/syncOpportunities';
 import { useIsSignedIn } from '@/stores/session';
-import { selectForYou } from '@/utils/eligibility/selectForYou';
+import { selectForYou } from '@/offline/eligibility/selectForYou';
 
 export interface ForYouList {
   opportunities: OpportunitySummary[];

@@ -3,7 +3,7 @@ import { useMyProfile } from '@/hooks/profile/useMyProfile';
 import {
   evaluateEligibility,
   type EligibilityTerms,
-} from '@/utils/eligibility/evaluateEligibility';
+} from '@/offline/eligibility/evaluateEligibility';
 
 export function useIsMatch(opportunity: EligibilityTerms): boolean {
   const { data: profile } = useMyProfile();
