@@ -20,7 +20,7 @@ function createFieldError(field) {
 
 beforeEach(() => jest.mocked(showToast).mockClear());
 
-it('sets the translated message on the field', () => {
+test('sets the translated message on the field', () => {
   const form = createForm();
 
   applyFieldErrors(createFieldError('title'), form);
@@ -28,19 +28,19 @@ it('sets the translated message on the field', () => {
   expect(form.getFieldState('title').error?.message).toBe('This is required.');
 });
 
-it('maps a server field to a differently named form field', () => {
+test('maps a server field to a differently named form field', () => {
   const options = { fieldNames: { imageId: 'image' as const } };
 
   expect(applyFieldErrors(createFieldError('imageId'), createForm(), options)).toEqual(['image']);
 });
 
-it('shows a toast for a field that the form lacks', () => {
+test('shows a toast for a field that the form lacks', () => {
   applyFieldErrors(createFieldError('version'), createForm());
 
   expect(jest.mocked(showToast).mock.calls).toMatchObject([[{ message: 'This is required.' }]]);
 });
 
-it('offers Retry after a timeout', () => {
+test('offers Retry after a timeout', () => {
   const onRetry = jest.fn();
 
   applyFieldErrors(new ApiError({ status: null, code: 'timeout', message: '' }), createForm(), {

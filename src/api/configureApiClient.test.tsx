@@ -27,7 +27,7 @@ async function sendRequest() {
   return outcome;
 }
 
-it('sends the restored token as a bearer header', async () => {
+test('sends the restored token as a bearer header', async () => {
   const { server } = await renderSession(() => ({}));
 
   await sendRequest();
@@ -35,7 +35,7 @@ it('sends the restored token as a bearer header', async () => {
   expect(server.requests.at(-1).headers.authorization).toBe('Bearer token-user-1');
 });
 
-it('rejects with the status, code and extra fields of the error body', async () => {
+test('rejects with the status, code and extra fields of the error body', async () => {
   await renderSession(() => {
     throw new FakeHttpError(403, 'wrong_pin', { remainingAttempts: 4 });
   });
@@ -47,14 +47,14 @@ it('rejects with the status, code and extra fields of the error body', async () 
   });
 });
 
-it('rejects with the timeout code after 15 seconds', async () => {
+test('rejects with the timeout code after 15 seconds', async () => {
   await renderSession(() => ({}));
   failRequests((url, config) => config.timeout === 15_000, { isTimeout: true });
 
   expect(await sendRequest()).toMatchObject({ status: null, code: 'timeout' });
 });
 
-it('signs out and clears the token on a 401', async () => {
+test('signs out and clears the token on a 401', async () => {
   const { result, services } = await renderSession(throwUnauthorized);
 
   await sendRequest();
@@ -62,7 +62,7 @@ it('signs out and clears the token on a 401', async () => {
   expect([result.current, await services.tokenStorage.getToken()]).toEqual([null, null]);
 });
 
-it("erases the account's storage on a 401 and keeps other keys", async () => {
+test("erases the account's storage on a 401 and keeps other keys", async () => {
   await AsyncStorage.setItem(getAccountStorageKey('user-1', 'draft:submit'), '{}');
   await AsyncStorage.setItem('queue:user-1', '[]');
   await renderSession(throwUnauthorized);
@@ -72,7 +72,7 @@ it("erases the account's storage on a 401 and keeps other keys", async () => {
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(['queue:user-1']));
 });
 
-it('notifies listeners once for simultaneous 401 responses', async () => {
+test('notifies listeners once for simultaneous 401 responses', async () => {
   await renderSession(throwUnauthorized);
   const listener = jest.fn();
   const unsubscribe = onSessionEnd(listener);
@@ -83,7 +83,7 @@ it('notifies listeners once for simultaneous 401 responses', async () => {
   expect(listener.mock.calls).toEqual([[{ userId: 'user-1', reason: 'expired' }]]);
 });
 
-it('keeps a newer session when a 401 of the previous one arrives late', async () => {
+test('keeps a newer session when a 401 of the previous one arrives late', async () => {
   const { result } = await renderSession(async () => {
     await startSession({ token: 'token-user-2', userId: 'user-2' });
     throwUnauthorized();

@@ -12,24 +12,24 @@ beforeAll(() => {
   });
 });
 
-it('interpolates the limit into a generic field error in Urdu', async () => {
+test('interpolates the limit into a generic field error in Urdu', async () => {
   await i18n.changeLanguage('ur');
 
   expect(getFieldErrorMessage(fieldError)).toBe('کم از کم 5 حروف لکھیں۔');
 });
 
-it("prefers the feature's translation for the field", () => {
+test("prefers the feature's translation for the field", () => {
   expect(getFieldErrorMessage(fieldError, 'example')).toBe('Longer title');
 });
 
-it.each([{ code: 'unheard_of' }, { limit: null }])(
+test.each([{ code: 'unheard_of' }, { limit: null }])(
   "falls back to the server's field message for %j",
   (overrides) => {
     expect(getFieldErrorMessage({ ...fieldError, ...overrides })).toBe('Server text');
   },
 );
 
-it.each([
+test.each([
   [423, 'pin_locked', 'Locked'],
   [409, 'unheard_of', 'This was changed in the meantime. Reload it and try again.'],
   [500, 'internal_error', 'Something went wrong. Please try again.'],

@@ -10,7 +10,7 @@ function FeedStatus() {
   return <Text>{useFeed({}).status}</Text>;
 }
 
-it('repeats a query that timed out from the Retry toast', async () => {
+test('repeats a query that timed out from the Retry toast', async () => {
   const restoreRequests = failRequests((url) => url.pathname === '/opportunities', {
     isTimeout: true,
   });

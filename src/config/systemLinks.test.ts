@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking as NativeLinking } from 'react-native';
 
-import { pressButton } from '@tests/support/profileSteps';
+import { pressButton } from '@tests/support/interactions';
 import { renderProfileApp } from '@tests/support/renderProfileApp';
 
 const REDIRECT_URL = 'dareecha://auth/callback?code=abc&state=xyz';

@@ -5,7 +5,7 @@ import { createBoundedStorage } from './createBoundedStorage';
 const BUDGET_BYTES = 1000;
 const VALUE = 'x'.repeat(400);
 
-it('evicts the least recently written value, also after a restart', async () => {
+test('evicts the least recently written value, also after a restart', async () => {
   const storage = createBoundedStorage('test:', BUDGET_BYTES);
   await Promise.all(['a', 'b', 'a'].map((key) => storage.setItem(key, VALUE)));
 
@@ -14,7 +14,7 @@ it('evicts the least recently written value, also after a restart', async () => 
   expect(await Promise.all(['a', 'b', 'c'].map(storage.getItem))).toEqual([VALUE, null, VALUE]);
 });
 
-it('keeps the previous value when the new one exceeds the budget in bytes', async () => {
+test('keeps the previous value when the new one exceeds the budget in bytes', async () => {
   const storage = createBoundedStorage('test:', BUDGET_BYTES);
   await storage.setItem('a', VALUE);
 
@@ -23,7 +23,7 @@ it('keeps the previous value when the new one exceeds the budget in bytes', asyn
   expect(await storage.getItem('a')).toBe(VALUE);
 });
 
-it('clears only its own prefix', async () => {
+test('clears only its own prefix', async () => {
   const storage = createBoundedStorage('test:', BUDGET_BYTES);
   await AsyncStorage.setItem('other', VALUE);
   await storage.setItem('a', VALUE);
@@ -33,7 +33,7 @@ it('clears only its own prefix', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual(['other']);
 });
 
-it('writes again after a write fails', async () => {
+test('writes again after a write fails', async () => {
   const storage = createBoundedStorage('test:', BUDGET_BYTES);
   jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('database or disk is full'));
   await storage.setItem('a', VALUE);

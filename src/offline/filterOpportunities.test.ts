@@ -11,7 +11,7 @@ function listTitles(overridesList, filters) {
   return filterOpportunities(opportunities, filters, TODAY).map(({ title }) => title);
 }
 
-it.each([{ city: 'zhob' }, { region: 'zhob' }])(
+test.each([{ city: 'zhob' }, { region: 'zhob' }])(
   'matches own and all-Balochistan opportunities for %j',
   (filters) => {
     const titles = listTitles(
@@ -28,7 +28,7 @@ it.each([{ city: 'zhob' }, { region: 'zhob' }])(
   },
 );
 
-it('requires every filter to match', () => {
+test('requires every filter to match', () => {
   const titles = listTitles(
     [
       { title: 'Both', category: 'job', mode: 'online' },
@@ -41,7 +41,7 @@ it('requires every filter to match', () => {
   expect(titles).toEqual(['Both']);
 });
 
-it('excludes community posts when filtering by organization', () => {
+test('excludes community posts when filtering by organization', () => {
   const organization = { id: 'trust', name: 'Trust', verified: true, logoUrl: null };
 
   const titles = listTitles(
@@ -55,13 +55,13 @@ it('excludes community posts when filtering by organization', () => {
   expect(titles).toEqual(['Own']);
 });
 
-it('keeps an opportunity through its deadline day only', () => {
+test('keeps an opportunity through its deadline day only', () => {
   const titles = listTitles([{ title: 'Today' }, { title: 'Past', deadline: '2030-03-14' }], {});
 
   expect(titles).toEqual(['Today']);
 });
 
-it('sorts by approval time, newest first', () => {
+test('sorts by approval time, newest first', () => {
   const titles = listTitles(
     [
       { title: 'Older', approvedAt: '2030-03-01T10:00:00Z' },
@@ -73,7 +73,7 @@ it('sorts by approval time, newest first', () => {
   expect(titles).toEqual(['Newer', 'Older']);
 });
 
-it('sorts by deadline for closing_soon', () => {
+test('sorts by deadline for closing_soon', () => {
   const titles = listTitles([{ title: 'Later', deadline: '2030-04-01' }, { title: 'Sooner' }], {
     sort: 'closing_soon',
   });

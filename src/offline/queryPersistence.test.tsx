@@ -42,41 +42,41 @@ async function restartOffline(hook, useHook, signedInAs = 'user-1') {
 
 afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
-it('restores account data offline after 30 days', async () => {
+test('restores account data offline after 30 days', async () => {
   const hook = await fetchOnce(useAccountPage);
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + THIRTY_DAYS_MS);
 
   expect((await restartOffline(hook, useAccountPage)).data).toEqual(page);
 });
 
-it('restores a public paged query offline', async () => {
+test('restores a public paged query offline', async () => {
   const usePublicPages = () => usePagedQuery({ queryKey: getPublicQueryKey('example'), fetchPage });
   const hook = await fetchOnce(usePublicPages);
 
   expect((await restartOffline(hook, usePublicPages)).items).toEqual(page.items);
 });
 
-it('persists setQueryData', async () => {
+test('persists setQueryData', async () => {
   const hook = await fetchOnce(useAccountPage);
   await act(async () => queryClient.setQueryData(getAccountQueryKey('user-1', 'example'), 'new'));
 
   expect((await restartOffline(hook, useAccountPage)).data).toBe('new');
 });
 
-it("does not restore one account's data for another", async () => {
+test("does not restore one account's data for another", async () => {
   const hook = await fetchOnce(useAccountPage);
 
   expect((await restartOffline(hook, useAccountPage, 'user-2')).status).toBe('offline');
 });
 
-it('does not persist a query that opts out', async () => {
+test('does not persist a query that opts out', async () => {
   const useMemoryPage = () => useAccountPage({ isPersisted: false });
   const hook = await fetchOnce(useMemoryPage);
 
   expect((await restartOffline(hook, useMemoryPage)).status).toBe('offline');
 });
 
-it('leaves nothing on disk after sign-out, even if a response arrives later', async () => {
+test('leaves nothing on disk after sign-out, even if a response arrives later', async () => {
   await fetchOnce(useAccountPage);
 
   await act(() => endSession('signOut'));
@@ -85,7 +85,7 @@ it('leaves nothing on disk after sign-out, even if a response arrives later', as
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-it('erases account data when the session ends in a background task', async () => {
+test('erases account data when the session ends in a background task', async () => {
   const { services, unmount } = await fetchOnce(useAccountPage);
   unmount();
   await restoreSession(services.tokenStorage);

@@ -18,7 +18,7 @@ const LONG_TITLE =
   'Fully funded six-month diploma in marine engineering and boat repair for the youth, Gwadar';
 const organization = { id: 'trust', name: 'Coastline Trust', verified: true, logoUrl: null };
 
-it.each([
+test.each([
   ['Gwadar', { title: LONG_TITLE }],
   ['Gawadar', { title: 'Diploma', city: 'gwadar' }],
   ['sc', { title: 'Merit Scholarship' }],
@@ -49,7 +49,7 @@ it.each([
   expect(searchOpportunities([buildPlainOpportunity({}), expected], query)).toEqual([expected]);
 });
 
-it.each([
+test.each([
   ['C++', { title: 'Civil engineering course' }],
   ['Kech', { title: 'Tech fair' }],
   ['teacher turbat', { title: 'Teacher' }],
@@ -60,7 +60,7 @@ it.each([
   expect(searchOpportunities([buildPlainOpportunity(overrides)], query)).toEqual([]);
 });
 
-it('ranks a title match above a description match', () => {
+test('ranks a title match above a description match', () => {
   const descriptionMatch = buildPlainOpportunity({ description: 'For a nurse.' });
   const titleMatch = buildPlainOpportunity({ title: 'Nurse' });
 
@@ -70,7 +70,7 @@ it('ranks a title match above a description match', () => {
   ]);
 });
 
-it('does not correct a word that an opportunity contains', () => {
+test('does not correct a word that an opportunity contains', () => {
   const expected = buildPlainOpportunity({ title: 'Trainer' });
   const neighbour = buildPlainOpportunity({ title: 'Trailer driver' });
 

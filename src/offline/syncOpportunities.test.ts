@@ -66,7 +66,7 @@ async function runSync() {
 
 afterEach(() => dataLayer.stop());
 
-it('downloads newest first in batches of 50', async () => {
+test('downloads newest first in batches of 50', async () => {
   const opportunities = await serveOpportunities(120);
 
   expect(await runSync()).toMatchObject({
@@ -75,7 +75,7 @@ it('downloads newest first in batches of 50', async () => {
   });
 });
 
-it('costs one 304 when nothing changed, also after a restart', async () => {
+test('costs one 304 when nothing changed, also after a restart', async () => {
   await serveOpportunities(3);
   await runSync();
   await launchDataLayer();
@@ -83,7 +83,7 @@ it('costs one 304 when nothing changed, also after a restart', async () => {
   expect(await runSync()).toMatchObject({ manifestResult: 'unchanged', requestCount: 1 });
 });
 
-it('downloads only the opportunity whose revision changed', async () => {
+test('downloads only the opportunity whose revision changed', async () => {
   const opportunities = await serveOpportunities(3);
   await runSync();
   opportunities[1].revision += 1;
@@ -91,7 +91,7 @@ it('downloads only the opportunity whose revision changed', async () => {
   expect(await runSync()).toMatchObject({ requestCount: 2, requestedIds: [opportunities[1].id] });
 });
 
-it('resumes after an interruption without repeating stored batches', async () => {
+test('resumes after an interruption without repeating stored batches', async () => {
   const opportunities = await serveOpportunities(60);
   const restoreRequests = failRequests((url) => url.search.includes(opportunities[59].id));
   await runSync();
@@ -101,7 +101,7 @@ it('resumes after an interruption without repeating stored batches', async () =>
   expect((await runSync()).requestedIds.sort()).toEqual(listIds(opportunities.slice(50)));
 });
 
-it('deletes an opportunity that is no longer listed from the entries and the head', async () => {
+test('deletes an opportunity that is no longer listed from the entries and the head', async () => {
   const opportunities = await serveOpportunities(2);
   await runSync();
   await saveOpportunityHead(opportunities);
@@ -117,7 +117,7 @@ it('deletes an opportunity that is no longer listed from the entries and the hea
   ]);
 });
 
-it('finishes when a listed opportunity closes before it is downloaded', async () => {
+test('finishes when a listed opportunity closes before it is downloaded', async () => {
   const opportunities = await serveOpportunities(2);
   opportunities[0].availability = 'closed';
 
@@ -133,7 +133,7 @@ describe('with 500 opportunities of 5,000 Urdu characters', () => {
     await restartAndLoad();
   });
 
-  it('stores about 4 MB in small values', async () => {
+  test('stores about 4 MB in small values', async () => {
     const pairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     const byteCounts = pairs.map(([key, value]) => Buffer.byteLength(key + value));
 
@@ -141,18 +141,18 @@ describe('with 500 opportunities of 5,000 Urdu characters', () => {
     expect(byteCounts.reduce((total, count) => total + count) / 1e6).toBeCloseTo(4, 1);
   });
 
-  it('drops the oldest', () => {
+  test('drops the oldest', () => {
     expect(listCachedIds()).toEqual(listIds(opportunities.slice(0, listCachedIds().length)));
   });
 
-  it('does not download dropped opportunities again', async () => {
+  test('does not download dropped opportunities again', async () => {
     opportunities.pop();
     opportunities.unshift(buildOpportunity(LONG_URDU_TEXT));
 
     expect((await runSync()).requestedIds).toEqual([opportunities[0].id]);
   });
 
-  it('downloads dropped opportunities once they fit', async () => {
+  test('downloads dropped opportunities once they fit', async () => {
     opportunities.splice(0, 200);
 
     await runSync();
@@ -160,7 +160,7 @@ describe('with 500 opportunities of 5,000 Urdu characters', () => {
     expect(listCachedIds()).toEqual(listIds(opportunities));
   });
 
-  it('reads no entry before the first paint', async () => {
+  test('reads no entry before the first paint', async () => {
     jest.mocked(AsyncStorage.multiGet).mockClear();
 
     await launchDataLayer();
@@ -174,7 +174,7 @@ describe('with 500 opportunities of 5,000 Urdu characters', () => {
   });
 });
 
-it.each(['{"id":', '{"id":1}', 'null'])('discards only the corrupt entry %s', async (json) => {
+test.each(['{"id":', '{"id":1}', 'null'])('discards only the corrupt entry %s', async (json) => {
   const [corrupt, ...others] = await serveOpportunities(3);
   await runSync();
   await AsyncStorage.setItem(getEntryKey(corrupt.id), json);
@@ -184,7 +184,7 @@ it.each(['{"id":', '{"id":1}', 'null'])('discards only the corrupt entry %s', as
   expect(listCachedIds()).toEqual(listIds(others));
 });
 
-it('downloads a discarded entry again although the manifest is unchanged', async () => {
+test('downloads a discarded entry again although the manifest is unchanged', async () => {
   const [corrupt] = await serveOpportunities(3);
   await runSync();
   await AsyncStorage.setItem(getEntryKey(corrupt.id), '{');
@@ -193,7 +193,7 @@ it('downloads a discarded entry again although the manifest is unchanged', async
   expect((await runSync()).requestedIds).toEqual([corrupt.id]);
 });
 
-it('keeps the entries when the stored manifest is corrupt', async () => {
+test('keeps the entries when the stored manifest is corrupt', async () => {
   await serveOpportunities(3);
   await runSync();
   await AsyncStorage.setItem('opportunities:v1:manifest', '{');
@@ -202,7 +202,7 @@ it('keeps the entries when the stored manifest is corrupt', async () => {
   expect((await runSync()).requestedIds).toEqual([]);
 });
 
-it('deletes the values of another cache version', async () => {
+test('deletes the values of another cache version', async () => {
   await AsyncStorage.setItem('opportunities:v0:head', '[]');
 
   await restartAndLoad();

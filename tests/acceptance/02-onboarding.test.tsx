@@ -1,26 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { enterPin } from '@tests/support/enterPin';
-import {
-  completeRequiredSteps,
-  continueToStep,
-  fillField,
-  pressButton,
-} from '@tests/support/profileSteps';
+import { pressButton, typeText } from '@tests/support/interactions';
+import { completeRequiredSteps, continueToStep } from '@tests/support/profileSteps';
 
 import { launchApp } from './support/launchApp';
 import { signIn } from './support/signIn';
 
 async function completeOptionalSteps() {
   await pressButton('Add education');
-  await fillField('School, college or university', 'University of Turbat');
+  await typeText('School, college or university', 'University of Turbat');
   await pressButton('Level');
   fireEvent.press(await screen.findByRole('radio', { name: "Bachelor's" }));
-  await fillField('Start year', '۲۰۲۳');
+  await typeText('Start year', '۲۰۲۳');
   await continueToStep(4);
   fireEvent.press(screen.getByRole('checkbox', { name: 'Scholarships' }));
   await continueToStep(5);
-  await fillField('Phone', '0300 0000000');
+  await typeText('Phone', '0300 0000000');
   await continueToStep(6);
   for (const name of ['Name', 'Education', 'Phone']) {
     fireEvent.press(screen.getByRole('switch', { name }));

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { addDays, getToday } from '@/utils/dates';
-import { acceptPostingRules, fillSubmitForm, pressButton } from '@tests/support/submitForm';
+import { pressButton } from '@tests/support/interactions';
+import { acceptPostingRules, fillSubmitForm } from '@tests/support/submitForm';
 
 import { callApi } from './support/backend';
 import { launchApp } from './support/launchApp';

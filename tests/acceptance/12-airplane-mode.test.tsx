@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@tests/support/interactions';
 import { goOffline } from '@tests/support/network';
-import { pressButton } from '@tests/support/submitForm';
 
 import { launchApp } from './support/launchApp';
 import { signIn } from './support/signIn';

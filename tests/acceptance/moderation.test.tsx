@@ -5,16 +5,8 @@ import { pressEnabledButton, typeReason } from '@tests/support/moderation';
 
 import { callApi } from './support/backend';
 import { launchApp } from './support/launchApp';
-import { submitPendingOpportunity } from './support/pendingOpportunity';
+import { publishOpportunity, submitPendingOpportunity } from './support/pendingOpportunity';
 import { signIn } from './support/signIn';
-
-async function publishOpportunity(moderator) {
-  const opportunity = await submitPendingOpportunity(await signIn());
-  await callApi(moderator, 'POST', `/moderation/opportunities/${opportunity.id}/approve`, {
-    version: opportunity.version,
-  });
-  return opportunity;
-}
 
 test('a visitor signs in and reports a listing from Detail', async () => {
   const moderator = await signIn('moderator');

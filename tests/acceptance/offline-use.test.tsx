@@ -1,13 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { hideToast } from '@/utils/toast';
+import { pressButton } from '@tests/support/interactions';
 import { goOffline } from '@tests/support/network';
-import {
-  acceptPostingRules,
-  fillSubmitForm,
-  pressButton,
-  waitForDraft,
-} from '@tests/support/submitForm';
+import { acceptPostingRules, fillSubmitForm, waitForDraft } from '@tests/support/submitForm';
 
 import { callApi } from './support/backend';
 import { launchApp } from './support/launchApp';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-import { pressButton, typeText } from '@tests/support/submitForm';
+import { pressButton, typeText } from '@tests/support/interactions';
 
 import { callApi } from './support/backend';
 import { launchApp } from './support/launchApp';

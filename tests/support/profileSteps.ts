@@ -1,12 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { pressButton, typeText } from './interactions';
 
 export async function continueToStep(step) {
   await pressButton('Continue');
@@ -15,11 +9,11 @@ export async function continueToStep(step) {
 
 /** Leaves onboarding at step 3. */
 export async function completeRequiredSteps(handle) {
-  await fillField('Name', 'Sample User');
-  await fillField('Handle', handle);
+  await typeText('Name', 'Sample User');
+  await typeText('Handle', handle);
   await continueToStep(2);
   await pressButton('City');
-  await fillField('Search city or district', 'Turbat');
+  await typeText('Search city or district', 'Turbat');
   fireEvent.press(await screen.findByRole('radio', { name: 'Turbat' }));
   await continueToStep(3);
 }

@@ -3,17 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, getToday } from '@/utils/dates';
 
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+import { pressButton, typeText } from './interactions';
 
-export async function typeText(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
-export async function pickDate(label, date) {
+async function pickDate(label, date) {
   await pressButton(label);
   await act(async () => fireEvent.changeText(screen.getByTestId('date-picker'), date));
 }

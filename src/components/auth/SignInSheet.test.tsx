@@ -5,8 +5,7 @@ import { Button } from '@/components/ui';
 import { useRequireSignIn } from '@/hooks/auth/useRequireSignIn';
 import { useSessionStore } from '@/stores/session';
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
-import { defineRoute } from '@dev/fakeServer/defineRoute';
-import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
+import { createFailingRoute } from '@tests/support/createFailingRoute';
 import { goOffline } from '@tests/support/network';
 import { renderWithProviders } from '@tests/support/renderWithProviders';
 
@@ -31,12 +30,6 @@ async function pressProtectedButton({ routes = [], signedInAs } = {}) {
 
 function pressSignIn() {
   fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-}
-
-function createFailingRoute(method, url, status, code) {
-  return defineRoute(method, url, () => {
-    throw new FakeHttpError(status, code);
-  });
 }
 
 test('a signed-in user runs the action without the sheet', async () => {

@@ -18,7 +18,7 @@ const opportunity = buildOpportunity({ title: 'Coastal grant', city: 'turbat', c
 const distantOpportunity = buildOpportunity({ title: 'Zhob grant', city: 'zhob' });
 const detailUrl = `/o/${opportunity.id}`;
 
-function launch(url: string, profile: MyProfile | null | 'signedOut') {
+function renderScreen(url: string, profile: MyProfile | null | 'signedOut') {
   return renderApp({
     url,
     signedInAs: profile === 'signedOut' ? undefined : 'user-1',
@@ -35,7 +35,7 @@ async function selectForYouChip() {
 }
 
 test('an unmet criterion is shown and does not block Apply', async () => {
-  await launch(detailUrl, buildProfile({ domicileDistrict: 'zhob' }));
+  await renderScreen(detailUrl, buildProfile({ domicileDistrict: 'zhob' }));
 
   expect(
     await screen.findByLabelText('Domicile: Gwadar, Kech or Awaran, not met'),
@@ -44,7 +44,7 @@ test('an unmet criterion is shown and does not block Apply', async () => {
 });
 
 test('an unknown criterion opens the missing profile field', async () => {
-  const app = await launch(detailUrl, buildProfile());
+  const app = await renderScreen(detailUrl, buildProfile());
 
   fireEvent.press(await screen.findByRole('button', { name: /Add your domicile district/ }));
 
@@ -52,7 +52,7 @@ test('an unknown criterion opens the missing profile field', async () => {
 });
 
 test('an unknown criterion asks a visitor to sign in', async () => {
-  await launch(detailUrl, 'signedOut');
+  await renderScreen(detailUrl, 'signedOut');
 
   fireEvent.press(await screen.findByRole('button', { name: /Add your domicile district/ }));
 
@@ -60,7 +60,7 @@ test('an unknown criterion asks a visitor to sign in', async () => {
 });
 
 test('criteria are compared after an offline restart', async () => {
-  const app = await launch('/', buildProfile({ domicileDistrict: 'kech' }));
+  const app = await renderScreen('/', buildProfile({ domicileDistrict: 'kech' }));
   await screen.findByRole('button', { name: /^Coastal grant.*You match/ });
   await waitFor(() => expect(useOpportunityCache.getState().syncedAt).not.toBeNull());
   await goOffline();
@@ -71,7 +71,7 @@ test('criteria are compared after an offline restart', async () => {
 });
 
 test('For you keeps to the city of the profile', async () => {
-  await launch('/', buildProfile({ city: 'turbat' }));
+  await renderScreen('/', buildProfile({ city: 'turbat' }));
   await screen.findByText('Zhob grant');
 
   await selectForYouChip();
@@ -81,7 +81,10 @@ test('For you keeps to the city of the profile', async () => {
 });
 
 test('For you puts no profile value in a request', async () => {
-  const app = await launch('/', buildProfile({ domicileDistrict: 'kech', interests: ['job'] }));
+  const app = await renderScreen(
+    '/',
+    buildProfile({ domicileDistrict: 'kech', interests: ['job'] }),
+  );
 
   await selectForYouChip();
   await screen.findByRole('button', { name: /^Coastal grant.*You match/ });
@@ -95,7 +98,7 @@ test.each([
   ['an account without a profile', null, 'Tell us about yourself'],
   ['a profile that nothing fits', buildProfile({ city: 'sibi' }), 'Nothing for you just yet'],
 ])('For you has a state for %s', async (_case, profile, title) => {
-  await launch('/', profile);
+  await renderScreen('/', profile);
 
   await selectForYouChip();
 
@@ -104,7 +107,7 @@ test.each([
 
 test('For you recovers with Retry after the first sync fails', async () => {
   const restoreRequests = failRequests((url) => url.pathname === '/sync/manifest');
-  await launch('/', buildProfile({ interests: ['scholarship'] }));
+  await renderScreen('/', buildProfile({ interests: ['scholarship'] }));
   await selectForYouChip();
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
 
@@ -115,7 +118,7 @@ test('For you recovers with Retry after the first sync fails', async () => {
 });
 
 test('For you shows the refresh indicator while a pull to refresh is syncing', async () => {
-  const app = await launch('/', buildProfile({ city: 'turbat' }));
+  const app = await renderScreen('/', buildProfile({ city: 'turbat' }));
   await selectForYouChip();
   await screen.findByText('Coastal grant');
   await waitFor(() => expect(useOpportunityCache.getState().syncedAt).not.toBeNull());

@@ -8,7 +8,7 @@ import { renderWithProviders } from '@tests/support/renderWithProviders';
 
 import { OfflineBanner } from './OfflineBanner';
 
-it('shows the time of an update made today', async () => {
+test('shows the time of an update made today', async () => {
   await goOffline();
 
   await renderWithProviders(<OfflineBanner updatedAt={+getPakistanInstant(getToday(), 8)} />);
@@ -16,7 +16,7 @@ it('shows the time of an update made today', async () => {
   expect(screen.getByText('Offline – last updated 08:00')).toBeOnTheScreen();
 });
 
-it('adds the date of an earlier update', async () => {
+test('adds the date of an earlier update', async () => {
   await goOffline();
   const updatedAt = +getPakistanInstant(addDays(getToday(), -1), 23);
 
@@ -25,7 +25,7 @@ it('adds the date of an earlier update', async () => {
   expect(screen.getByText(/^Offline – last updated \d+ \w{3}, 23:00$/)).toBeOnTheScreen();
 });
 
-it('disappears when the network returns', async () => {
+test('disappears when the network returns', async () => {
   await goOffline();
   await renderWithProviders(<OfflineBanner />);
 
@@ -34,7 +34,7 @@ it('disappears when the network returns', async () => {
   expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
-it('appears when NetInfo reports a connection but the server stops answering', async () => {
+test('appears when NetInfo reports a connection but the server stops answering', async () => {
   await renderWithProviders(<OfflineBanner />);
   failRequests(() => true, { isTimeout: true });
 
@@ -43,7 +43,7 @@ it('appears when NetInfo reports a connection but the server stops answering', a
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });
 
-it("appears when a carrier's page answers /health", async () => {
+test("appears when a carrier's page answers /health", async () => {
   const routes = [defineRoute('HEAD', '/health', () => 'Buy a bundle')];
 
   await renderWithProviders(<OfflineBanner />, { routes });
@@ -51,7 +51,7 @@ it("appears when a carrier's page answers /health", async () => {
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });
 
-it('stays hidden when one route fails and /health answers', async () => {
+test('stays hidden when one route fails and /health answers', async () => {
   await renderWithProviders(<OfflineBanner />);
   failRequests((url) => url.pathname === '/opportunities');
 
@@ -60,7 +60,7 @@ it('stays hidden when one route fails and /health answers', async () => {
   expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
-it('clears by itself when the server answers again', async () => {
+test('clears by itself when the server answers again', async () => {
   jest.useFakeTimers();
   const restoreRequests = failRequests(() => true);
   await renderWithProviders(<OfflineBanner />);
@@ -72,7 +72,7 @@ it('clears by itself when the server answers again', async () => {
   expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
 });
 
-it('does not poll /health while online', async () => {
+test('does not poll /health while online', async () => {
   jest.useFakeTimers();
   const { server } = await renderWithProviders(<OfflineBanner />);
 

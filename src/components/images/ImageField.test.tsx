@@ -1,14 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { pressButton, typeText } from '@tests/support/interactions';
 import { renderSubmitForm, waitForRequests } from '@tests/support/renderSubmitForm';
-import {
-  addImage,
-  fillSubmitForm,
-  pressButton,
-  typeText,
-  waitForDraft,
-} from '@tests/support/submitForm';
+import { addImage, fillSubmitForm, waitForDraft } from '@tests/support/submitForm';
 
 async function sendForm() {
   await pressButton('Send for review');

@@ -2,7 +2,6 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
 import { defineRoute } from '@dev/fakeServer/defineRoute';
-import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { createModerationRoutes } from '@dev/fakeServer/moderationRoutes';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
 import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
@@ -12,6 +11,7 @@ import {
   buildReportGroup,
   buildReview,
 } from '@tests/factories/moderation';
+import { createFailingRoute } from '@tests/support/createFailingRoute';
 import { pressEnabledButton } from '@tests/support/moderation';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -40,9 +40,7 @@ test('a revoked role closes the screen at the next request', async () => {
   await screen.findByText('The queue is clear');
   server.addRoutes([
     ...createAuthRoutes({ role: 'user' }),
-    defineRoute('GET', '/moderation/opportunities', () => {
-      throw new FakeHttpError(403, 'forbidden');
-    }),
+    createFailingRoute('GET', '/moderation/opportunities', 403, 'forbidden'),
   ]);
 
   await pressEnabledButton('Check again');

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
-import { defineRoute } from '@dev/fakeServer/defineRoute';
-import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
+import { createFailingRoute } from '@tests/support/createFailingRoute';
 import { renderApp } from '@tests/support/renderApp';
 
 const PATH = '/moderation/announcements';
@@ -50,11 +49,7 @@ test('confirming sends the announcement', async () => {
 
 test('a refusal keeps the text', async () => {
   const { server } = await reviewAnnouncement(ANNOUNCEMENT);
-  server.addRoutes([
-    defineRoute('POST', PATH, () => {
-      throw new FakeHttpError(409, 'duplicate_announcement');
-    }),
-  ]);
+  server.addRoutes([createFailingRoute('POST', PATH, 409, 'duplicate_announcement')]);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Send now' }));
   await screen.findByText(/already sent/);

@@ -19,7 +19,7 @@ const company = buildOrganization({
 });
 const opportunity = buildOpportunity({ title: 'Hostel warden', organization: reference });
 
-function launch(url = '/organizations') {
+function renderScreen(url = '/organizations') {
   return renderApp({
     url,
     routes: [
@@ -30,7 +30,7 @@ function launch(url = '/organizations') {
 }
 
 async function restartOffline(firstUrl: string, url: string) {
-  const app = await launch(firstUrl);
+  const app = await renderScreen(firstUrl);
   await screen.findByText(/^Coast Trust/);
   await waitFor(() => expect(useOpportunityCache.getState().syncedAt).not.toBeNull());
   await goOffline();
@@ -45,7 +45,7 @@ async function typeQuery(text: string) {
 }
 
 test('a card reads as one sentence', async () => {
-  await launch();
+  await renderScreen();
 
   expect(
     await screen.findByRole('button', {
@@ -55,7 +55,7 @@ test('a card reads as one sentence', async () => {
 });
 
 test('search text and both filters go into one request', async () => {
-  const { server } = await launch();
+  const { server } = await renderScreen();
 
   fireEvent.press(await screen.findByRole('button', { name: 'NGOs' }));
   fireEvent.press(screen.getByRole('button', { name: 'Verified' }));
@@ -72,7 +72,7 @@ test('search text and both filters go into one request', async () => {
 });
 
 test('Clear filters restores the list', async () => {
-  await launch();
+  await renderScreen();
   await typeQuery('hingol');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
@@ -82,7 +82,7 @@ test('Clear filters restores the list', async () => {
 
 test('Retry loads a list that failed', async () => {
   const restoreRequests = failRequests((url) => url.pathname === '/organizations');
-  await launch();
+  await renderScreen();
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
 
   restoreRequests();
@@ -92,7 +92,7 @@ test('Retry loads a list that failed', async () => {
 });
 
 test('the detail lists the open opportunities', async () => {
-  await launch();
+  await renderScreen();
 
   fireEvent.press(await screen.findByRole('button', { name: /^Coast Trust/ }));
 
@@ -100,7 +100,7 @@ test('the detail lists the open opportunities', async () => {
 });
 
 test('an unknown organization has its own state', async () => {
-  await launch(`/organizations/${buildOrganization().id}`);
+  await renderScreen(`/organizations/${buildOrganization().id}`);
 
   expect(await screen.findByText("This organization isn't available")).toBeOnTheScreen();
 });

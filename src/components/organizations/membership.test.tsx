@@ -6,11 +6,12 @@ import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
 import { createOrganizationRoutes } from '@dev/fakeServer/organizationRoutes';
 import { createSubmissionRoutes } from '@dev/fakeServer/submissionRoutes';
 import { buildMyOrganization } from '@tests/factories/organization';
+import { pressButton, typeText } from '@tests/support/interactions';
 import { failRequests, goOffline } from '@tests/support/network';
 import { renderApp } from '@tests/support/renderApp';
-import { addImage, pressButton, typeText } from '@tests/support/submitForm';
+import { addImage } from '@tests/support/submitForm';
 
-function launch(url: string, myOrganizations: MyOrganization[] = []) {
+function renderScreen(url: string, myOrganizations: MyOrganization[] = []) {
   return renderApp({
     url,
     signedInAs: 'user-1',
@@ -24,7 +25,7 @@ function launch(url: string, myOrganizations: MyOrganization[] = []) {
 }
 
 test('an empty request marks all four fields', async () => {
-  await launch('/organizations/request');
+  await renderScreen('/organizations/request');
 
   await pressButton('Send for review');
 
@@ -32,7 +33,7 @@ test('an empty request marks all four fields', async () => {
 });
 
 test('a request is blocked offline and keeps its text', async () => {
-  await launch('/organizations/request');
+  await renderScreen('/organizations/request');
   await typeText('Name', 'Hingol Forum');
   await goOffline();
 
@@ -43,7 +44,7 @@ test('a request is blocked offline and keeps its text', async () => {
 });
 
 test('a declined request shows its reason and can be sent again', async () => {
-  await launch('/organizations/mine', [
+  await renderScreen('/organizations/mine', [
     buildMyOrganization({ status: 'declined', declineReason: 'Say where it works.' }),
   ]);
   await screen.findByText('Say where it works.');
@@ -67,7 +68,7 @@ test.each([
     logoImageId: 'current-logo',
     logoUrl: 'https://example.org/logo.jpg',
   });
-  const { server } = await launch(`/organizations/${organization.id}`, [organization]);
+  const { server } = await renderScreen(`/organizations/${organization.id}`, [organization]);
   await pressButton('Edit description and logo');
   await screen.findByLabelText('Description');
 
@@ -80,7 +81,7 @@ test.each([
 
 test('a request that timed out can be retried', async () => {
   const organization = buildMyOrganization({ status: 'declined' });
-  await launch(`/organizations/request?copyId=${organization.id}`, [organization]);
+  await renderScreen(`/organizations/request?copyId=${organization.id}`, [organization]);
   const restoreNetwork = failRequests((_url, { method }) => method === 'post', { isTimeout: true });
   await pressButton('Send for review');
   await screen.findByRole('button', { name: 'Retry' });
@@ -92,13 +93,13 @@ test('a request that timed out can be retried', async () => {
 });
 
 test('a non-member cannot open the edit form', async () => {
-  await launch('/organizations/edit?id=other');
+  await renderScreen('/organizations/edit?id=other');
 
   expect(await screen.findByText('Only members can edit this')).toBeOnTheScreen();
 });
 
 test('a member can leave a hidden organization', async () => {
-  await launch('/organizations/mine', [buildMyOrganization({ status: 'hidden' })]);
+  await renderScreen('/organizations/mine', [buildMyOrganization({ status: 'hidden' })]);
 
   await pressButton('Leave organization');
   await pressButton('Leave');

@@ -6,19 +6,12 @@ import { Text } from '@/components/ui';
 import { requestPinToken } from '@/stores/pinPrompt';
 import { endSession } from '@/stores/session';
 import { createAuthRoutes } from '@dev/fakeServer/authRoutes';
-import { defineRoute } from '@dev/fakeServer/defineRoute';
-import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
+import { createFailingRoute } from '@tests/support/createFailingRoute';
 import { enterPin } from '@tests/support/enterPin';
 import { failRequests, goOffline } from '@tests/support/network';
 import { renderWithProviders } from '@tests/support/renderWithProviders';
 
 jest.mock('expo-router');
-
-function createFailingRoute(url, status, code, extraFields) {
-  return defineRoute('POST', url, () => {
-    throw new FakeHttpError(status, code, extraFields);
-  });
-}
 
 function renderHost(routes = []) {
   return renderWithProviders(
@@ -113,7 +106,7 @@ test('a seventh digit is ignored and the last one can be deleted', async () => {
 
 test('a wrong PIN shows the remaining attempts and clears the digits', async () => {
   await openPrompt([
-    createFailingRoute('/me/pin/verify', 403, 'wrong_pin', { remainingAttempts: 1 }),
+    createFailingRoute('POST', '/me/pin/verify', 403, 'wrong_pin', { remainingAttempts: 1 }),
   ]);
 
   await enterPin('9999');
@@ -134,7 +127,7 @@ test('a timeout keeps the digits', async () => {
 
 test('the pad returns when the lock ends', async () => {
   await openPrompt([
-    createFailingRoute('/me/pin/verify', 423, 'pin_locked', { retryAfterSeconds: 900 }),
+    createFailingRoute('POST', '/me/pin/verify', 423, 'pin_locked', { retryAfterSeconds: 900 }),
   ]);
   await enterPin('9999');
   await screen.findByText('PIN locked');
@@ -173,7 +166,7 @@ test.each([
   ['wrong_account', /That's a different account/],
   ['stale_sign_in', /couldn't confirm it's you/],
 ])('a reset refused with %s is explained', async (code, expectedText) => {
-  await openPrompt([createFailingRoute('/me/pin/reset', 403, code)]);
+  await openPrompt([createFailingRoute('POST', '/me/pin/reset', 403, code)]);
 
   startReset();
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProfile } from '@tests/factories/profile';
+import { pressButton } from '@tests/support/interactions';
 import { goOffline } from '@tests/support/network';
-import { pressButton } from '@tests/support/profileSteps';
 import { renderProfileApp } from '@tests/support/renderProfileApp';
 
 const profile = buildProfile();

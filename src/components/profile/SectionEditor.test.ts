@@ -4,8 +4,9 @@ import { defineRoute } from '@dev/fakeServer/defineRoute';
 import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { createProfileRoutes, REPLACEMENT_CODE } from '@dev/fakeServer/profileRoutes';
 import { buildProfile } from '@tests/factories/profile';
+import { createFailingRoute } from '@tests/support/createFailingRoute';
 import { enterPin } from '@tests/support/enterPin';
-import { fillField, pressButton } from '@tests/support/profileSteps';
+import { pressButton, typeText } from '@tests/support/interactions';
 import { listProfileSaves, renderProfileApp } from '@tests/support/renderProfileApp';
 
 import { getProfileFieldHref } from './profileSections';
@@ -24,7 +25,7 @@ function openField(field, options = {}) {
 test('the domicile district is found by the name of its town', async () => {
   const { server } = await openField('domicileDistrict');
   await pressButton('Domicile district');
-  await fillField('Search district or town', 'turbat');
+  await typeText('Search district or town', 'turbat');
   fireEvent.press(await screen.findByRole('radio', { name: 'Kech' }));
 
   await pressButton('Save');
@@ -35,7 +36,7 @@ test('the domicile district is found by the name of its town', async () => {
 
 test('saving a section keeps an edit made on another phone', async () => {
   const { server } = await openField('displayName');
-  await fillField('Name', 'New Name');
+  await typeText('Name', 'New Name');
   server.addRoutes(createProfileRoutes({ profile: buildProfile({ city: 'quetta' }) }));
 
   await pressButton('Save');
@@ -50,8 +51,8 @@ test('saving a section keeps an edit made on another phone', async () => {
 test('a tag that is still in the input is saved with the other interests', async () => {
   const interests = ['scholarship', 'design'];
   const { server } = await openField('interests', { profile: buildProfile({ interests }) });
-  await fillField('Subjects and skills', 'job');
-  await fillField('Subjects and skills', 'job fairs');
+  await typeText('Subjects and skills', 'job');
+  await typeText('Subjects and skills', 'job fairs');
 
   await pressButton('Save');
 
@@ -70,11 +71,9 @@ test('a change of visibility is saved after the PIN is entered', async () => {
 });
 
 test('a failed save keeps the typed text', async () => {
-  const failure = defineRoute('PUT', '/me/profile', () => {
-    throw new FakeHttpError(503, 'service_unavailable');
-  });
+  const failure = createFailingRoute('PUT', '/me/profile', 503, 'service_unavailable');
   await openField('displayName', { routes: [failure] });
-  await fillField('Name', 'New Name');
+  await typeText('Name', 'New Name');
 
   await pressButton('Save');
 
@@ -84,7 +83,7 @@ test('a failed save keeps the typed text', async () => {
 
 test('closing with unsaved changes asks first', async () => {
   await openField('displayName');
-  await fillField('Name', 'New Name');
+  await typeText('Name', 'New Name');
 
   await pressButton('Close');
 
@@ -100,7 +99,7 @@ test('a user without an ID is sent to onboarding', async () => {
 test('Edit profile shows a saved change', async () => {
   await renderProfileApp({ url: '/profile', profile });
   await pressButton('Edit: Name and handle');
-  await fillField('Name', 'New Name');
+  await typeText('Name', 'New Name');
 
   await pressButton('Save');
 

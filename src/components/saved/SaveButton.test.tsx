@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { AuthHost } from '@/components/auth/AuthHost';
@@ -11,6 +11,7 @@ import { createProfileRoutes } from '@dev/fakeServer/profileRoutes';
 import { createSavedItemRoutes } from '@dev/fakeServer/savedItemRoutes';
 import { buildOpportunity } from '@tests/factories/opportunity';
 import { buildSavedItem } from '@tests/factories/savedItem';
+import { pressButton } from '@tests/support/interactions';
 import { renderWithProviders } from '@tests/support/renderWithProviders';
 
 import { SaveButton } from './SaveButton';
@@ -35,10 +36,6 @@ function renderButtons(children, { savedItems = [], signedInAs = 'user-1' } = {}
     </AuthHost>,
     { routes, signedInAs },
   );
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function waitUntilSent() {

@@ -32,7 +32,7 @@ function renderSettings({
 }
 
 /** Presses the last match, which is the sheet's when a sheet repeats the screen's label. */
-async function pressButton(name) {
+async function pressLastButton(name) {
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
@@ -41,8 +41,8 @@ function findRequest(server, method, pathname) {
 }
 
 async function signOut() {
-  await pressButton('Sign out');
-  await pressButton('Sign out');
+  await pressLastButton('Sign out');
+  await pressLastButton('Sign out');
   await screen.findByText("You're signed out");
 }
 
@@ -74,7 +74,7 @@ test('a denied notification permission shows the banner that opens system settin
   services.localNotifications.permission = 'denied';
   await renderSettings({ services });
 
-  await pressButton('Open settings');
+  await pressLastButton('Open settings');
 
   expect(services.linkOpener.systemSettingsOpenCount).toBe(1);
 });
@@ -96,18 +96,18 @@ test('sign-out warns about queued changes', async () => {
   await renderSettings({ url: '/' });
   await screen.findByRole('button', { name: 'Save Field Officer' });
   await goOffline();
-  await pressButton('Save Field Officer');
+  await pressLastButton('Save Field Officer');
   act(() => router.push('/settings'));
 
-  await pressButton('Sign out');
+  await pressLastButton('Sign out');
 
   expect(await screen.findByText(/1 change to your saved items/)).toBeOnTheScreen();
 });
 
 test('an offline sign-out is revoked after a restart and a reconnection', async () => {
   const { server, restart } = await renderSettings({ signedInAs: null });
-  await pressButton('Sign in');
-  await pressButton('Sign in');
+  await pressLastButton('Sign in');
+  await pressLastButton('Sign in');
   await waitFor(() => expect(screen.queryByText('Privacy policy')).toBeNull());
   await goOffline();
   await signOut();
@@ -124,7 +124,7 @@ test('an offline sign-out is revoked after a restart and a reconnection', async 
 
 test('Change PIN sends the new PIN with the token of the old one', async () => {
   const { server } = await renderSettings();
-  await pressButton('Change PIN');
+  await pressLastButton('Change PIN');
 
   await enterPin('1234');
   await screen.findByText('Choose a new PIN');
@@ -142,7 +142,7 @@ describe('account deletion', () => {
   async function confirmDeletion(options) {
     const app = await renderSettings({ url: '/settings/delete-account', ...options });
     fireEvent.press(await screen.findByRole('button', { name: 'Delete my account', busy: false }));
-    await pressButton('Delete for good');
+    await pressLastButton('Delete for good');
     return app;
   }
 
@@ -160,7 +160,7 @@ describe('account deletion', () => {
     const { server } = await confirmDeletion();
     await screen.findByText('Enter your PIN');
 
-    await pressButton('Close');
+    await pressLastButton('Close');
 
     await screen.findByText('What is deleted');
     expect(findRequest(server, 'DELETE', '/me')).toBeUndefined();
@@ -176,7 +176,7 @@ describe('account deletion', () => {
 test('About opens the support address', async () => {
   const { services } = await renderSettings({ url: '/settings/about', signedInAs: null });
 
-  await pressButton(/help@example.org/);
+  await pressLastButton(/help@example.org/);
 
   expect(services.linkOpener.openedUrls).toEqual(['mailto:help@example.org']);
 });

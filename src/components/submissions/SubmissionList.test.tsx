@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSubmission } from '@tests/factories/submission';
+import { pressButton } from '@tests/support/interactions';
 import { goOffline } from '@tests/support/network';
 import { renderSubmitForm, waitForRequests } from '@tests/support/renderSubmitForm';
-import { pressButton } from '@tests/support/submitForm';
 
 function renderList(...submissions) {
   return renderSubmitForm({ url: '/submissions', submissions });

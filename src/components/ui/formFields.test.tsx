@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
+import { pressButton } from '@tests/support/interactions';
 import { renderWithProviders } from '@tests/support/renderWithProviders';
 
 import { Button, FormChipGroup, FormDateField, FormOptionField, FormTextField } from '.';
@@ -34,10 +35,6 @@ function ExampleForm({ onSubmit }: { onSubmit: (values: object) => void }) {
       />
     </>
   );
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 async function renderForm() {

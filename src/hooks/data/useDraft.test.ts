@@ -25,7 +25,7 @@ async function reopenDraft(result) {
   await act(async () => result.current.setName('first'));
 }
 
-it('keeps values typed just before the form closes', async () => {
+test('keeps values typed just before the form closes', async () => {
   const result = await renderDraft();
 
   result.current.saveDraft({ title: 'Typed' });
@@ -34,7 +34,7 @@ it('keeps values typed just before the form closes', async () => {
   expect(result.current.draft).toEqual({ title: 'Typed' });
 });
 
-it('does not write a pending save after clearDraft', async () => {
+test('does not write a pending save after clearDraft', async () => {
   const result = await renderDraft();
 
   result.current.saveDraft({ title: 'Typed' });
@@ -44,7 +44,7 @@ it('does not write a pending save after clearDraft', async () => {
   expect(result.current.draft).toBeNull();
 });
 
-it('does not write a pending save after sign-out', async () => {
+test('does not write a pending save after sign-out', async () => {
   const result = await renderDraft();
 
   result.current.saveDraft({ title: 'Typed' });
@@ -53,7 +53,7 @@ it('does not write a pending save after sign-out', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-it('ignores a stored draft that the schema rejects', async () => {
+test('ignores a stored draft that the schema rejects', async () => {
   await AsyncStorage.setItem(getAccountStorageKey('user-1', 'draft:first'), '{"title":1}');
 
   const result = await renderDraft();

@@ -4,7 +4,7 @@ import { endSession } from '@/stores/session';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
 import { renderApp } from '@tests/support/renderApp';
 
-it('returns to the Feed with an explanation when the session expires', async () => {
+test('returns to the Feed with an explanation when the session expires', async () => {
   const { getPathname } = await renderApp({
     url: '/no-such-screen',
     signedInAs: 'user-1',

@@ -12,11 +12,11 @@ async function runGuardedAction() {
   return action;
 }
 
-it('runs the action when online', async () => {
+test('runs the action when online', async () => {
   expect(await runGuardedAction()).toHaveBeenCalledTimes(1);
 });
 
-it('shows the toast in place of the action when offline', async () => {
+test('shows the toast in place of the action when offline', async () => {
   await goOffline();
 
   expect(await runGuardedAction()).not.toHaveBeenCalled();

@@ -1,8 +1,9 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { endSession } from '@/stores/session';
+import { pressButton } from '@tests/support/interactions';
 import { renderSubmitForm } from '@tests/support/renderSubmitForm';
-import { addImage, pressButton, waitForDraft } from '@tests/support/submitForm';
+import { addImage, waitForDraft } from '@tests/support/submitForm';
 
 test('a launch keeps only the image that a draft names', async () => {
   const { services, restart } = await renderSubmitForm();

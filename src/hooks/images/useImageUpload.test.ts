@@ -3,9 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { defineRoute } from '@dev/fakeServer/defineRoute';
 import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { buildSubmission } from '@tests/factories/submission';
+import { createFailingRoute } from '@tests/support/createFailingRoute';
+import { pressButton } from '@tests/support/interactions';
 import { failRequests, goOffline, goOnline } from '@tests/support/network';
 import { listRequests, renderSubmitForm, waitForRequests } from '@tests/support/renderSubmitForm';
-import { addImage, fillSubmitForm, pressButton, waitForDraft } from '@tests/support/submitForm';
+import { addImage, fillSubmitForm, waitForDraft } from '@tests/support/submitForm';
 
 const stalledUpload = defineRoute('POST', '/images', () => new Promise(() => {}));
 
@@ -91,9 +93,7 @@ test('cancelling the upload sends nothing and keeps the image', async () => {
 });
 
 test('a refused upload is explained on the image field', async () => {
-  const uploadRoute = defineRoute('POST', '/images', () => {
-    throw new FakeHttpError(429, 'upload_quota_exceeded');
-  });
+  const uploadRoute = createFailingRoute('POST', '/images', 429, 'upload_quota_exceeded');
   await renderFormWithImage([uploadRoute]);
 
   await pressButton('Send for review');

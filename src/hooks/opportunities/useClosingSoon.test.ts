@@ -18,13 +18,13 @@ function renderClosingSoon(dayCounts) {
   });
 }
 
-it('lists the opportunities that close within 7 days', async () => {
+test('lists the opportunities that close within 7 days', async () => {
   const { result } = await renderClosingSoon([0, 7, 8]);
 
   await waitFor(() => expect(result.current).toEqual(['0 days', '7 days']));
 });
 
-it('lists cached opportunities offline, soonest first', async () => {
+test('lists cached opportunities offline, soonest first', async () => {
   const { result } = await renderClosingSoon([5, 30, 1]);
   await act(() => startOpportunitySync().completion);
 

@@ -29,7 +29,7 @@ async function renderSyncedFeed(opportunities) {
 
 afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
-it('loads the next page', async () => {
+test('loads the next page', async () => {
   const { result } = await renderFeed(createOpportunityRoutes(buildOpportunities(25)));
 
   act(() => result.current.loadMore());
@@ -37,7 +37,7 @@ it('loads the next page', async () => {
   await waitFor(() => expect(result.current.items).toHaveLength(25));
 });
 
-it('has cached cards in its first render, while no request completes', async () => {
+test('has cached cards in its first render, while no request completes', async () => {
   (await renderSyncedFeed([buildOpportunity({ title: 'Cached' })])).unmount();
   const renders = [];
 
@@ -48,7 +48,7 @@ it('has cached cards in its first render, while no request completes', async () 
   expect(listTitles(renders[0])).toEqual(['Cached']);
 });
 
-it('filters the whole cache offline', async () => {
+test('filters the whole cache offline', async () => {
   const scholarship = buildOpportunity({ title: 'Oldest', category: 'scholarship' });
   (await renderSyncedFeed([...buildOpportunities(30), scholarship])).unmount();
   await goOffline();
@@ -58,7 +58,7 @@ it('filters the whole cache offline', async () => {
   expect(listTitles(result.current)).toEqual(['Oldest']);
 });
 
-it('opens a 30-day-old cache without the opportunities that closed since', async () => {
+test('opens a 30-day-old cache without the opportunities that closed since', async () => {
   const open = buildOpportunity({ title: 'Open', deadline: addDays(getToday(), 40) });
   const closed = buildOpportunity({ deadline: addDays(getToday(), 10) });
   (await renderSyncedFeed([open, closed])).unmount();
@@ -70,7 +70,7 @@ it('opens a 30-day-old cache without the opportunities that closed since', async
   expect(listTitles(result.current)).toEqual(['Open']);
 });
 
-it('omits an unlisted opportunity offline after the next sync', async () => {
+test('omits an unlisted opportunity offline after the next sync', async () => {
   const opportunities = [buildOpportunity(), buildOpportunity({ title: 'Listed' })];
   const { result } = await renderSyncedFeed(opportunities);
   opportunities.shift();
@@ -81,7 +81,7 @@ it('omits an unlisted opportunity offline after the next sync', async () => {
   expect(listTitles(result.current)).toEqual(['Listed']);
 });
 
-it('drops an unlisted opportunity from the open feed after a sync', async () => {
+test('drops an unlisted opportunity from the open feed after a sync', async () => {
   const opportunities = [buildOpportunity(), buildOpportunity({ title: 'Listed' })];
   const { result } = await renderSyncedFeed(opportunities);
   opportunities.shift();
@@ -91,7 +91,7 @@ it('drops an unlisted opportunity from the open feed after a sync', async () => 
   await waitFor(() => expect(listTitles(result.current)).toEqual(['Listed']));
 });
 
-it('has the offline status on a first launch without a network', async () => {
+test('has the offline status on a first launch without a network', async () => {
   await goOffline();
 
   const { result } = await renderFeed();
@@ -99,7 +99,7 @@ it('has the offline status on a first launch without a network', async () => {
   expect(result.current.status).toBe('offline');
 });
 
-it('loads by itself when the network returns', async () => {
+test('loads by itself when the network returns', async () => {
   await goOffline();
   const { result } = await renderFeed(createOpportunityRoutes(buildOpportunities(1)));
 
@@ -108,7 +108,7 @@ it('loads by itself when the network returns', async () => {
   await waitFor(() => expect(result.current.items).toHaveLength(1));
 });
 
-it('keeps the cached items beyond the first page when the network returns', async () => {
+test('keeps the cached items beyond the first page when the network returns', async () => {
   const { result } = await renderSyncedFeed(buildOpportunities(45));
   await goOffline();
 
@@ -118,7 +118,7 @@ it('keeps the cached items beyond the first page when the network returns', asyn
   expect(result.current.items).toHaveLength(45);
 });
 
-it('does not append a newly synced opportunity below older ones', async () => {
+test('does not append a newly synced opportunity below older ones', async () => {
   const opportunities = buildOpportunities(45);
   const { result } = await renderSyncedFeed(opportunities);
   await goOffline();
@@ -130,7 +130,7 @@ it('does not append a newly synced opportunity below older ones', async () => {
   expect(listTitles(result.current).slice(1)).not.toContain('New');
 });
 
-it('is empty, not offline, when no cached opportunity matches', async () => {
+test('is empty, not offline, when no cached opportunity matches', async () => {
   (await renderSyncedFeed(buildOpportunities(1))).unmount();
   await goOffline();
 
@@ -139,7 +139,7 @@ it('is empty, not offline, when no cached opportunity matches', async () => {
   expect(result.current).toMatchObject({ status: 'ready', items: [] });
 });
 
-it('shows a new opportunity after a refresh', async () => {
+test('shows a new opportunity after a refresh', async () => {
   const opportunities = [];
   const { result } = await renderSyncedFeed(opportunities);
   opportunities.push(buildOpportunity({ title: 'New' }));
@@ -149,7 +149,7 @@ it('shows a new opportunity after a refresh', async () => {
   await waitFor(() => expect(listTitles(result.current)).toEqual(['New']));
 });
 
-it('keeps its items when the next page fails', async () => {
+test('keeps its items when the next page fails', async () => {
   const { result } = await renderFeed(createOpportunityRoutes(buildOpportunities(25)));
   failRequests((url) => url.searchParams.has('cursor'), { isTimeout: true });
 
@@ -166,13 +166,13 @@ describe('with a full disk', () => {
   beforeEach(() => writeMock.mockRejectedValue(new Error('database or disk is full')));
   afterEach(() => writeMock.mockImplementation(writeValues));
 
-  it('works online', async () => {
+  test('works online', async () => {
     const { result } = await renderSyncedFeed(buildOpportunities(3));
 
     expect(result.current.items).toHaveLength(3);
   });
 
-  it('stops downloading after the first batch', async () => {
+  test('stops downloading after the first batch', async () => {
     const { server } = await renderSyncedFeed(buildOpportunities(120));
 
     expect(

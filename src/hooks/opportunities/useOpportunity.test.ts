@@ -28,7 +28,7 @@ async function renderAfterSync() {
   return hook;
 }
 
-it('shows a recently synced opportunity without a request', async () => {
+test('shows a recently synced opportunity without a request', async () => {
   const { result, rerender, server } = await renderAfterSync();
 
   await act(async () => rerender(opportunity.id));
@@ -37,7 +37,7 @@ it('shows a recently synced opportunity without a request', async () => {
   expect(server.requests.filter(({ path }) => path.id === opportunity.id)).toEqual([]);
 });
 
-it('shows a cached opportunity on an offline launch', async () => {
+test('shows a cached opportunity on an offline launch', async () => {
   (await renderAfterSync()).unmount();
   await goOffline();
 
@@ -46,7 +46,7 @@ it('shows a cached opportunity on an offline launch', async () => {
   expect(result.current.opportunity).toEqual(opportunity);
 });
 
-it('shows a saved copy offline, closed once its deadline has passed', async () => {
+test('shows a saved copy offline, closed once its deadline has passed', async () => {
   await goOffline();
   const savedCopy = buildOpportunity({ deadline: addDays(getToday(), -1) });
 
@@ -55,7 +55,7 @@ it('shows a saved copy offline, closed once its deadline has passed', async () =
   expect(result.current.opportunity).toEqual({ ...savedCopy, availability: 'closed' });
 });
 
-it('prefers a saved copy with a later revision', async () => {
+test('prefers a saved copy with a later revision', async () => {
   const savedCopy = { ...opportunity, revision: opportunity.revision + 1, availability: 'removed' };
   const { result } = await renderOpportunity(opportunity.id, savedCopy);
 
@@ -64,12 +64,12 @@ it('prefers a saved copy with a later revision', async () => {
   expect(result.current.opportunity).toEqual(savedCopy);
 });
 
-it('has the offline status without any copy', async () => {
+test('has the offline status without any copy', async () => {
   await goOffline();
 
   expect((await renderOpportunity(opportunity.id)).result.current.status).toBe('offline');
 });
 
-it('has the notFound status for an unknown id', async () => {
+test('has the notFound status for an unknown id', async () => {
   expect((await renderOpportunity('unknown')).result.current.status).toBe('notFound');
 });

@@ -31,7 +31,7 @@ async function renderSearch(routes = []) {
   };
 }
 
-it('sends no request for one character', async () => {
+test('sends no request for one character', async () => {
   const { listQueries, typeText } = await renderSearch();
 
   await typeText(' n ');
@@ -39,7 +39,7 @@ it('sends no request for one character', async () => {
   expect(listQueries()).toEqual([]);
 });
 
-it('sends only the text that stayed for 300 ms', async () => {
+test('sends only the text that stayed for 300 ms', async () => {
   const { listQueries, typeText } = await renderSearch();
 
   await typeText('nu', 299);
@@ -48,7 +48,7 @@ it('sends only the text that stayed for 300 ms', async () => {
   expect(listQueries()).toEqual(['nurse']);
 });
 
-it('aborts a superseded request', async () => {
+test('aborts a superseded request', async () => {
   const { typeText } = await renderSearch([
     defineRoute('GET', '/opportunities', () => new Promise(() => undefined)),
   ]);
@@ -64,7 +64,7 @@ it('aborts a superseded request', async () => {
   expect(signals.map(({ aborted }) => aborted)).toEqual([true, false]);
 });
 
-it.each([
+test.each([
   ['the request fails', () => failRequests((url) => url.searchParams.has('q'))],
   ['offline', goOffline],
 ])('searches the filtered cache when %s', async (_, breakSearch) => {
@@ -79,7 +79,7 @@ it.each([
   );
 });
 
-it('has the error status when the request fails and nothing is cached', async () => {
+test('has the error status when the request fails and nothing is cached', async () => {
   const { result, typeText } = await renderSearch();
   failRequests((url) => url.searchParams.has('q'));
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, getToday } from '@/utils/dates';
 
 import { callApi } from './backend';
+import { signIn } from './signIn';
 
 export function submitPendingOpportunity(user) {
   const token = randomUUID();
@@ -16,4 +17,12 @@ export function submitPendingOpportunity(user) {
     applyUrl: `https://example.org/${token}`,
     acceptsPostingRules: true,
   });
+}
+
+export async function publishOpportunity(moderator) {
+  const opportunity = await submitPendingOpportunity(await signIn());
+  await callApi(moderator, 'POST', `/moderation/opportunities/${opportunity.id}/approve`, {
+    version: opportunity.version,
+  });
+  return opportunity;
 }

@@ -6,13 +6,9 @@ import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { useAndroidBack } from '@/hooks/navigation/useAndroidBack';
 import { buildProfile } from '@tests/factories/profile';
 import { enterPin } from '@tests/support/enterPin';
+import { pressButton, typeText } from '@tests/support/interactions';
 import { failRequests, goOffline } from '@tests/support/network';
-import {
-  completeRequiredSteps,
-  continueToStep,
-  fillField,
-  pressButton,
-} from '@tests/support/profileSteps';
+import { completeRequiredSteps, continueToStep } from '@tests/support/profileSteps';
 import { renderProfileApp } from '@tests/support/renderProfileApp';
 
 jest.mock('@/hooks/navigation/useAndroidBack');
@@ -40,8 +36,8 @@ test('an empty first step shows an error on each field', async () => {
 test('a taken handle blocks the first step', async () => {
   const publicProfiles = [{ publicCode: 'AAAAAAAA', handle: 'taken' }];
   await renderProfileApp({ url: '/onboarding', publicProfiles });
-  await fillField('Name', 'ماہ نور');
-  await fillField('Handle', '@taken ');
+  await typeText('Name', 'ماہ نور');
+  await typeText('Handle', '@taken ');
 
   await pressButton('Continue');
 
@@ -52,8 +48,8 @@ test('a taken handle blocks the first step', async () => {
 test('an end year before the start year is refused', async () => {
   await openAtStep(3);
   await pressButton('Add education');
-  await fillField('Start year', '2022');
-  await fillField('End year', '2020');
+  await typeText('Start year', '2022');
+  await typeText('End year', '2020');
 
   await pressButton('Continue');
 
@@ -67,7 +63,7 @@ test.each([
 ])('%s refuses %j', async (label, text, expectedMessage) => {
   await openAtStep(5);
   await pressButton('Add a link');
-  await fillField(label, text);
+  await typeText(label, text);
 
   await pressButton('Continue');
 
@@ -77,7 +73,7 @@ test.each([
 test('a later step shows no error before it is submitted', async () => {
   await openAtStep(5);
 
-  await fillField('Phone', '03');
+  await typeText('Phone', '03');
   await waitFor(async () => expect(await readStorage()).toMatch(/nationalNumber\W+03/));
 
   expect(screen.queryByText(/Enter a full phone number/)).toBeNull();
@@ -95,7 +91,7 @@ test('the Android back button returns to the previous step with its values', asy
 
 test('the step and unfinished text survive a restart', async () => {
   const { restart } = await openAtStep(5);
-  await fillField('Phone', '0300 12');
+  await typeText('Phone', '0300 12');
   await waitFor(async () => expect(await readStorage()).toContain('0300 12'));
 
   await restart({ url: '/onboarding' });

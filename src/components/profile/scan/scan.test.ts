@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '@tests/support/profileSteps';
+import { pressButton, typeText } from '@tests/support/interactions';
 import { createTestServices } from '@tests/support/prepareLaunch';
 import { renderProfileApp } from '@tests/support/renderProfileApp';
 
@@ -11,7 +11,7 @@ function openScanScreen(options = {}) {
 }
 
 async function submitCode(text) {
-  await fillField('Or type the code', text);
+  await typeText('Or type the code', text);
   await pressButton('Open ID');
 }
 

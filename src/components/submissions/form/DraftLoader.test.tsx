@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, typeText } from '@tests/support/interactions';
 import { renderSubmitForm } from '@tests/support/renderSubmitForm';
-import { fillSubmitForm, pressButton, typeText, waitForDraft } from '@tests/support/submitForm';
+import { fillSubmitForm, waitForDraft } from '@tests/support/submitForm';
 
 async function restartWithDraft(restartOptions = {}) {
   const app = await renderSubmitForm();

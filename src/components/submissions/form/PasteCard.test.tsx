@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { defineRoute } from '@dev/fakeServer/defineRoute';
+import { pressButton, typeText } from '@tests/support/interactions';
 import { listRequests, renderSubmitForm } from '@tests/support/renderSubmitForm';
-import { pressButton, typeText } from '@tests/support/submitForm';
 
 const parsedPost = { title: 'Parsed title', contact: '0300 1234567', deadline: null };
 

@@ -2,17 +2,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, getToday } from '@/utils/dates';
 import { defineRoute } from '@dev/fakeServer/defineRoute';
-import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { buildOpportunity } from '@tests/factories/opportunity';
 import { buildMyOrganization } from '@tests/factories/organization';
+import { createFailingRoute } from '@tests/support/createFailingRoute';
+import { pressButton, typeText } from '@tests/support/interactions';
 import { failRequests } from '@tests/support/network';
 import { listRequests, renderSubmitForm, waitForRequests } from '@tests/support/renderSubmitForm';
-import { fillSubmitForm, pressButton, typeText, waitForDraft } from '@tests/support/submitForm';
+import { fillSubmitForm, waitForDraft } from '@tests/support/submitForm';
 
 function refuseSubmission(status, code, body = {}) {
-  return defineRoute('POST', '/opportunities', () => {
-    throw new FakeHttpError(status, code, body);
-  });
+  return createFailingRoute('POST', '/opportunities', status, code, body);
 }
 
 async function sendFilledForm(options) {

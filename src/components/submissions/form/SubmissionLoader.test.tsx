@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { defineRoute } from '@dev/fakeServer/defineRoute';
 import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { buildSubmission } from '@tests/factories/submission';
+import { pressButton } from '@tests/support/interactions';
 import { listRequests, renderSubmitForm, waitForRequests } from '@tests/support/renderSubmitForm';
-import { pressButton } from '@tests/support/submitForm';
 
 const editUrl = '/submit?editId=submission-1';
 const editPath = '/opportunities/submission-1';

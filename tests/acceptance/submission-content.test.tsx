@@ -1,13 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-import {
-  acceptPostingRules,
-  addImage,
-  fillSubmitForm,
-  pressButton,
-  typeText,
-} from '@tests/support/submitForm';
+import { pressButton, typeText } from '@tests/support/interactions';
+import { acceptPostingRules, addImage, fillSubmitForm } from '@tests/support/submitForm';
 
 import { callApi } from './support/backend';
 import { launchApp } from './support/launchApp';
