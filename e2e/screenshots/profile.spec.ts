@@ -230,7 +230,7 @@ scene('scan without a camera or a connection', async ({ page, app, t, capture })
 
   await app.goOffline();
   await app.open(`/p/${STUDENT_CODE}`);
-  await page.getByRole('button', { name: t('offline:noData.retry') }).waitFor();
+  await page.getByRole('button', { name: t('actions.retry') }).waitFor();
   await capture('public-id-offline');
 });
 

@@ -58,6 +58,10 @@ describe.each(LANGUAGES)('%s', (language) => {
   });
 });
 
+test('no English action says "Try again" in place of "Retry"', () => {
+  expect(flattenStrings(resources.en).filter(([, text]) => text === 'Try again')).toEqual([]);
+});
+
 test('interpolated values are not HTML-escaped', () => {
   expect(i18n.t('field.removeTag', { tag: 'R&D' })).toBe('Remove R&D');
 });

@@ -14,7 +14,7 @@ interface OfflineStateProps {
 
 /** Shown in place of content that is not on the phone while the app is offline. */
 export function OfflineState({ title, message, onRetry }: OfflineStateProps): ReactElement {
-  const { t } = useTranslation('offline');
+  const { t } = useTranslation(['offline', 'common']);
   const [isChecking, setIsChecking] = useState(false);
 
   async function retryConnection(): Promise<void> {
@@ -32,7 +32,7 @@ export function OfflineState({ title, message, onRetry }: OfflineStateProps): Re
       title={title ?? t('noData.title')}
       message={message ?? t('noData.message')}
       action={{
-        label: t('noData.retry'),
+        label: t('common:actions.retry'),
         icon: 'refresh',
         isLoading: isChecking,
         onPress: () => void retryConnection(),

@@ -15,7 +15,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
         tone="warning"
         title={t('crash.title')}
         message={t('crash.message')}
-        action={{ label: t('crash.action'), icon: 'refresh', onPress: () => void retry() }}
+        action={{ label: t('actions.retry'), icon: 'refresh', onPress: () => void retry() }}
       />
     </ScrollScreen>
   );

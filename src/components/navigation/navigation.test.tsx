@@ -93,7 +93,7 @@ test('the crash screen mounts the route again', async () => {
   });
 
   getTitle.mockReturnValue('Recovered');
-  await act(async () => pressButtons('Try again'));
+  await act(async () => pressButtons('Retry'));
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
   consoleError.mockRestore();
