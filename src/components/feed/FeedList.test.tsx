@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useFiltersStore } from '@/stores/filters';
 import { addDays, getToday } from '@/utils/dates';
-import { defineRoute } from '@dev/fakeServer/defineRoute';
-import { FakeHttpError } from '@dev/fakeServer/FakeHttpError';
 import { createOpportunityRoutes } from '@dev/fakeServer/opportunityRoutes';
 import { buildOpportunity } from '@tests/factories/opportunity';
+import { createFailingRoute } from '@tests/support/createFailingRoute';
+import { pressButton } from '@tests/support/interactions';
 import { goOffline } from '@tests/support/network';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -15,10 +15,6 @@ const scholarship = buildOpportunity({ title: 'Grant', category: 'scholarship', 
 
 function renderFeed(opportunities = [job, scholarship]) {
   return renderApp({ routes: createOpportunityRoutes(opportunities) });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a card opens its detail', async () => {
@@ -103,6 +99,18 @@ test('reaching the end requests the next page', async () => {
   });
 });
 
+test('a feed under another screen requests no next page', async () => {
+  const opportunities = [job, ...Array.from({ length: 25 }, () => buildOpportunity())];
+  const { server, getPathname } = await renderFeed(opportunities);
+  await pressButton(/^Driver/);
+  await waitFor(() => expect(getPathname()).toBe(`/o/${job.id}`));
+  const hiddenList = screen.getByTestId('feed-list', { includeHiddenElements: true });
+
+  await act(async () => fireEvent(hiddenList, 'endReached'));
+
+  expect(server.requests.filter(({ query }) => query.cursor)).toEqual([]);
+});
+
 test('For you asks a visitor to sign in', async () => {
   await renderFeed();
 
@@ -118,9 +126,7 @@ test('a hub without opportunities invites a submission', async () => {
 });
 
 test('Retry loads the feed after a server error', async () => {
-  const failingRoute = defineRoute('GET', '/opportunities', () => {
-    throw new FakeHttpError(500, 'internal_error');
-  });
+  const failingRoute = createFailingRoute('GET', '/opportunities', 500, 'internal_error');
   const { server } = await renderApp({ routes: [...createOpportunityRoutes(), failingRoute] });
   await screen.findByText("Couldn't load this");
   server.addRoutes(createOpportunityRoutes([job]));

@@ -1,14 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
-
-import { useTheme } from '@/hooks/theme/useTheme';
+import { StyleSheet } from 'react-native';
 
 import { contentStyles } from './contentStyles';
 import { ListSeparator } from './ListSeparator';
 import { PagedListFooter } from './PagedListFooter';
+import { useRefreshControl } from './useRefreshControl';
 
-export interface Paging {
+interface Paging {
   isLoadingMore: boolean;
   hasLoadMoreFailed: boolean;
   isRefreshing: boolean;
@@ -32,9 +32,11 @@ export function PagedList<Item>({
   contentContainerStyle,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
-  const { colors } = useTheme();
+  // A list under another screen can measure zero high, and would then reach its end on every page.
+  const isFocused = useIsFocused();
   const isRefreshing = paging?.isRefreshing ?? listProps.refreshing ?? false;
   const onRefresh = paging?.refresh ?? listProps.onRefresh ?? undefined;
+  const refreshControl = useRefreshControl(isRefreshing, onRefresh);
 
   return (
     <FlashList
@@ -42,18 +44,9 @@ export function PagedList<Item>({
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       ItemSeparatorComponent={ListSeparator}
-      onEndReached={paging?.loadMore}
+      onEndReached={isFocused ? paging?.loadMore : undefined}
       onEndReachedThreshold={0.6}
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            colors={[colors.primary]}
-            tintColor={colors.accent}
-          />
-        )
-      }
+      refreshControl={refreshControl}
       ListFooterComponent={
         paging && (
           <PagedListFooter
