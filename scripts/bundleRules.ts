@@ -1,4 +1,4 @@
-export interface BundleSizes {
+interface BundleSizes {
   bytecodeBytes: number;
   assetBytes: number;
 }

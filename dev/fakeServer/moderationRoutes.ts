@@ -1,19 +1,13 @@
 import type * as Api from '@/api/generated';
 
 import { defineRoute, type FakeRoute } from './defineRoute';
-import { FakeHttpError } from './FakeHttpError';
+import { findRow } from './findRow';
 import { paginate } from './paginate';
 
 interface ModerationRows {
   reviews?: Api.OpportunityReview[];
   reportGroups?: Api.ReportGroup[];
   organizations?: Api.ModeratedOrganization[];
-}
-
-function findRow<TRow extends { id: string }>(rows: TRow[], id: string): TRow {
-  const row = rows.find((candidate) => candidate.id === id);
-  if (!row) throw new FakeHttpError(404, 'not_found');
-  return row;
 }
 
 /** Serves the given rows, and stores each decision without checking it. */

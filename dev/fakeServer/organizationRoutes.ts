@@ -13,18 +13,12 @@ import type {
 import { buildMyOrganization } from '@tests/factories/organization';
 
 import { defineRoute, type FakeRoute } from './defineRoute';
-import { FakeHttpError } from './FakeHttpError';
+import { findRow } from './findRow';
 import { paginate } from './paginate';
 
 interface OrganizationRows {
   organizations?: PublicOrganization[];
   myOrganizations?: MyOrganization[];
-}
-
-function findRow<Row extends { id: string }>(rows: Row[], id: string): Row {
-  const row = rows.find((candidate) => candidate.id === id);
-  if (!row) throw new FakeHttpError(404, 'not_found');
-  return row;
 }
 
 export function createOrganizationRoutes({

@@ -1,6 +1,6 @@
 import type { BackgroundPolling } from '@/services/push/backgroundPolling';
 
-export interface FakeBackgroundPolling extends BackgroundPolling {
+interface FakeBackgroundPolling extends BackgroundPolling {
   isEnabled: boolean;
   /** Runs the task once, as the operating system would. */
   runTask(): Promise<void>;

@@ -15,7 +15,7 @@ import { createFakePushGateway, type FakePushGateway } from './pushGateway';
 import { createFakeShareSheet, type FakeShareSheet } from './shareSheet';
 import { createFakeTokenStorage } from './tokenStorage';
 
-export interface FakeServices extends Services {
+interface FakeServices extends Services {
   authBrowser: FakeAuthBrowser;
   cameraPermission: FakePermission;
   clipboard: FakeClipboard;

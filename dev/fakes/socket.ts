@@ -1,6 +1,6 @@
 import type { Socket } from '@/services/push/openNotificationStream';
 
-export interface FakeSocket extends Socket {
+interface FakeSocket extends Socket {
   sentMessages: unknown[];
   isClosed: boolean;
 }

@@ -3,12 +3,12 @@ import { request, type IncomingMessage } from 'node:http';
 
 import { clientId } from './testLogins';
 
-export interface LoginOptions {
+interface LoginOptions {
   issuerUrl: string;
   subject: string;
 }
 
-export interface AuthorizationCode {
+interface AuthorizationCode {
   code: string;
   codeVerifier: string;
   redirectUri: string;

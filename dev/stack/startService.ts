@@ -2,7 +2,7 @@ import execa from 'execa';
 import { get } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-export interface ServiceOptions {
+interface ServiceOptions {
   command: string;
   args: string[];
   cwd: string;
@@ -13,7 +13,7 @@ export interface ServiceOptions {
   output?: NodeJS.WritableStream;
 }
 
-export interface Service {
+interface Service {
   stop: () => Promise<void>;
 }
 

@@ -4,7 +4,7 @@ import { AppDriver } from './AppDriver';
 import { createTranslator, type Language, type Translate } from './createTranslator';
 import { getStackUrls } from './stackUrls';
 
-export interface AppFixtures {
+interface AppFixtures {
   app: AppDriver;
   /** Follows the browser's locale, as the app follows the phone's. */
   language: Language;

@@ -7,7 +7,7 @@ import { test } from './fixtures';
 import { waitForStableLayout } from './waitForStableLayout';
 
 /** Writes `screenshots/<variant>/<name>.png` for each variant of the project's language. */
-export type Capture = (name: string) => Promise<void>;
+type Capture = (name: string) => Promise<void>;
 
 const defaultViewport = { width: 390, height: 844 };
 const viewports = [defaultViewport, { width: 320, height: 568 }];

@@ -1,4 +1,4 @@
-export interface StackUrls {
+interface StackUrls {
   previewUrl: string;
   apiUrl: string;
   issuerUrl: string;

@@ -9,7 +9,7 @@ import serveHandler from 'serve-handler';
 
 import { devDirectory } from '../../dev/stack/paths';
 
-export interface Preview {
+interface Preview {
   url: string;
   stop: () => Promise<void>;
 }

@@ -70,7 +70,7 @@ const darkColors: Colors = {
   dangerMuted: '#4A1D24',
 };
 
-export interface CategoryColors extends ColorPair {
+interface CategoryColors extends ColorPair {
   /** Solid fill under `onPrimary` text, for covers and tiles. */
   cover: string;
 }

@@ -2,7 +2,7 @@ import type { StoredManifest } from './opportunitySchemas';
 import type { CacheEntry } from './opportunityStorage';
 import { OPPORTUNITY_CACHE_BUDGET_BYTES } from './storageBudgets';
 
-export interface SyncPlan {
+interface SyncPlan {
   /** The entries that are still listed and fit the budget. */
   retainedEntries: Map<string, CacheEntry>;
   /** Manifest items within the budget whose entry is missing or outdated, newest first. */

@@ -23,7 +23,7 @@ export function hasFullText(opportunity: OpportunitySummary): opportunity is Opp
   return 'description' in opportunity;
 }
 
-export function omitFullText(opportunity: SavedCopy): SavedCopy {
+function omitFullText(opportunity: SavedCopy): SavedCopy {
   return { ...pickCardFields(opportunity), availability: opportunity.availability };
 }
 

@@ -8,7 +8,7 @@ const MONTH_DAY_COUNT = 30;
 export const SAVED_TABS = ['all', 'toApply', 'applied'] as const;
 
 export type SavedTab = (typeof SAVED_TABS)[number];
-export type SavedSection = 'week' | 'month' | 'later' | 'closed';
+type SavedSection = 'week' | 'month' | 'later' | 'closed';
 
 function isEntryClosed({ opportunity }: SavedEntry, today: string): boolean {
   const { availability, deadline } = opportunity;

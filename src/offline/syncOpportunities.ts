@@ -23,9 +23,9 @@ const BATCH_SIZE = 50;
 const MAX_MANIFEST_SIZE = 500;
 
 /** 'unchanged' means that no open opportunity changed; 'stale' that one did or may have. */
-export type ManifestResult = 'unchanged' | 'stale';
+type ManifestResult = 'unchanged' | 'stale';
 
-export interface SyncRun {
+interface SyncRun {
   /** Settles after the manifest request, without waiting for the downloads. */
   manifestResult: Promise<ManifestResult>;
   completion: Promise<void>;

@@ -7,7 +7,7 @@ import type { ColorScheme } from '@/constants/theme';
 import { i18n } from '@/locales';
 import { getDeviceLanguage } from '@/utils/deviceLanguage';
 
-export type ThemePreference = ColorScheme | 'system';
+type ThemePreference = ColorScheme | 'system';
 
 interface PreferencesState {
   themePreference: ThemePreference;

@@ -12,9 +12,9 @@ export interface Session {
   userId: string;
 }
 
-export type SessionEndReason = 'signOut' | 'expired';
+type SessionEndReason = 'signOut' | 'expired';
 
-export interface SessionEndEvent {
+interface SessionEndEvent {
   userId: string;
   reason: SessionEndReason;
 }

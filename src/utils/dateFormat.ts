@@ -16,7 +16,7 @@ const DATE_FORMATS = {
   weekday: 'ddd D MMM',
 } as const;
 
-export type DateStyle = keyof typeof DATE_FORMATS;
+type DateStyle = keyof typeof DATE_FORMATS;
 
 const RELATIVE_TIME_LIMIT_DAYS = 7;
 

@@ -6,7 +6,7 @@ import { hasArabicScript } from './textDirection';
 const ARABIC_SIZE_INCREMENT = 1;
 const ARABIC_LINE_HEIGHT_RATIO = 1.6;
 
-export interface FontStyle {
+interface FontStyle {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;

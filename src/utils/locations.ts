@@ -8,7 +8,7 @@ export const { cities: CITIES, districts: DISTRICTS, regions: REGIONS } = locati
 export const ALL_BALOCHISTAN = 'all-balochistan';
 export const OUTSIDE_BALOCHISTAN = 'outside-balochistan';
 
-export type City = (typeof CITIES)[number];
+type City = (typeof CITIES)[number];
 
 /** Several regions share a slug with their main city, so a slug alone is ambiguous. */
 export interface Location {

@@ -1,9 +1,8 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, EmptyState, SearchBox, Text } from '@/components/ui';
+import { Divider, EmptyState, SearchableSheetList, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/language/useLanguage';
 import { getRegionName, isSameLocation, type Location } from '@/utils/locations';
@@ -11,9 +10,6 @@ import { searchLocations } from '@/utils/searchLocations';
 
 import { listLocations, OPPORTUNITY_SCOPES } from './listLocations';
 import { LocationRow } from './LocationRow';
-
-const MAX_QUERY_LENGTH = 60;
-const INITIAL_ROW_COUNT = 16;
 
 export interface LocationListOptions {
   selectedLocations: readonly Location[];
@@ -80,37 +76,22 @@ export function LocationList({
   }
 
   return (
-    <>
-      <SearchBox
-        placeholder={t('search')}
-        value={query}
-        onChangeText={setQuery}
-        maxLength={MAX_QUERY_LENGTH}
-        style={styles.search}
-      />
-      <BottomSheetFlatList
-        data={isSearching ? searchLocations(selectableLocations, query) : allLocations}
-        keyExtractor={({ type, slug }: Location) => `${type}:${slug}`}
-        renderItem={renderItem}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={hasAllOption && !isSearching ? renderRow(null) : null}
-        ListEmptyComponent={
-          <EmptyState
-            icon="location-off"
-            title={t('noMatch.title')}
-            message={t('noMatch.message')}
-          />
-        }
-      />
-    </>
+    <SearchableSheetList
+      placeholder={t('search')}
+      query={query}
+      onQueryChange={setQuery}
+      data={isSearching ? searchLocations(selectableLocations, query) : allLocations}
+      keyExtractor={({ type, slug }: Location) => `${type}:${slug}`}
+      renderItem={renderItem}
+      ListHeaderComponent={hasAllOption && !isSearching ? renderRow(null) : null}
+      ListEmptyComponent={
+        <EmptyState icon="location-off" title={t('noMatch.title')} message={t('noMatch.message')} />
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   region: { gap: spacing.xs, paddingTop: spacing.xs },
   // Aligns a city's name with the name of its region, which follows an icon.
   indented: { paddingStart: 50 },

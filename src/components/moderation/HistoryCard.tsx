@@ -9,7 +9,7 @@ import { useLanguage } from '@/hooks/language/useLanguage';
 import { formatDateTime } from '@/utils/dateFormat';
 
 import { formatAccountName } from './formatAccountName';
-import { openOrganization } from './openOrganization';
+import { openModeratedOrganization } from './openModeratedOrganization';
 import { openReview } from './openReview';
 import { quoteText } from './quoteText';
 
@@ -44,7 +44,9 @@ export function HistoryCard({ entry }: { entry: HistoryEntry }): ReactElement {
   const { t } = useTranslation(['moderation', 'opportunity']);
   const language = useLanguage();
   const { type, targetId, targetName, affectedUser } = entry;
-  const openTarget = OPPORTUNITY_ACTION_TYPES.includes(type) ? openReview : openOrganization;
+  const openTarget = OPPORTUNITY_ACTION_TYPES.includes(type)
+    ? openReview
+    : openModeratedOrganization;
   const title = t(`history.types.${type}`);
   const accountName = affectedUser && formatAccountName(affectedUser, t);
   // The reason for archiving is a code, not a moderator's text.

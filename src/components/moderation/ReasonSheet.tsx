@@ -6,7 +6,8 @@ import { z } from 'zod';
 
 import { Chip, ConfirmSheet, FormTextField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { createTextSchema, MAX_REASON_LENGTH } from '@/hooks/moderation/textSchema';
+import { createTextSchema } from '@/hooks/forms/createTextSchema';
+import { MAX_REASON_LENGTH } from '@/hooks/moderation/reasonLimit';
 import { useSheetForm } from '@/hooks/moderation/useSheetForm';
 
 interface ReasonSheetProps {

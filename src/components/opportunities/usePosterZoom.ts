@@ -22,7 +22,7 @@ interface PosterZoom {
 }
 
 /** Limits `offset` so that content of `size`, centred and scaled, still covers `viewportSize`. */
-export function clampOffset(offset: number, size: number, viewportSize: number): number {
+function clampOffset(offset: number, size: number, viewportSize: number): number {
   'worklet';
   const limit = Math.max(0, (size - viewportSize) / 2);
   return clamp(offset, -limit, limit);

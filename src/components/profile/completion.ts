@@ -13,7 +13,7 @@ const OPTIONAL_FIELDS = [
   'phone',
 ] as const;
 
-export interface Completion {
+interface Completion {
   percent: number;
   nextField: (typeof OPTIONAL_FIELDS)[number] | undefined;
 }

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 import type { ProfileInput } from '@/api/generated';
 
-export type ProfileField = keyof ProfileInput;
+type ProfileField = keyof ProfileInput;
 
 /** In the order of the onboarding steps. */
 export const PROFILE_SECTIONS = [

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { createReport } from '@/api/generated';
 import { ReportCreateSchema, ReportReasonSchema } from '@/api/generated/schemas.gen';
 import { ConfirmSheet, FormChipGroup, FormTextField } from '@/components/ui';
-import { createTextSchema } from '@/hooks/moderation/textSchema';
+import { createTextSchema } from '@/hooks/forms/createTextSchema';
 import { useSheetForm } from '@/hooks/moderation/useSheetForm';
 import { showToast } from '@/utils/toast';
 

@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
-  title?: string;
   message?: string;
   onRetry: () => void;
 }
 
-export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({ message, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <EmptyState
       icon="error-outline"
       tone="danger"
-      title={title ?? t('error.title')}
+      title={t('error.title')}
       message={message ?? t('error.message')}
       action={{ label: t('actions.retry'), icon: 'refresh', onPress: () => onRetry() }}
     />

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -15,17 +15,10 @@ import { Screen, type ScreenProps } from './Screen';
 // Leaves the focused field's error or hint visible above the footer.
 const FIELD_MESSAGE_HEIGHT = 48;
 
-interface FormScreenProps extends Omit<ScreenProps, 'onFooterLayout'> {
-  contentStyle?: StyleProp<ViewStyle>;
-}
+type FormScreenProps = Omit<ScreenProps, 'onFooterLayout'>;
 
 /** Keeps the focused field above the keyboard, and scrolls to a field that the form focuses. */
-export function FormScreen({
-  header,
-  footer,
-  contentStyle,
-  children,
-}: FormScreenProps): ReactElement {
+export function FormScreen({ header, footer, children }: FormScreenProps): ReactElement {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
@@ -54,7 +47,7 @@ export function FormScreen({
         <View
           ref={contentRef}
           collapsable={false}
-          style={[contentStyles.margins, contentStyles.stack, contentStyle]}
+          style={[contentStyles.margins, contentStyles.stack]}
         >
           <FormScrollContext value={scrollToField}>{children}</FormScrollContext>
         </View>

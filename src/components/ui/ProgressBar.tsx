@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { radius } from '@/constants/theme';
 import { createStyles } from '@/hooks/theme/createStyles';
 
+import { getProgressAccessibilityProps } from './getProgressAccessibilityProps';
+
 interface ProgressBarProps {
   /** From 0 to 100. */
   percent: number;
@@ -14,15 +16,7 @@ export function ProgressBar({ percent, label }: ProgressBarProps): ReactElement 
   const styles = useStyles();
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(percent)}
-      style={styles.track}
-    >
+    <View {...getProgressAccessibilityProps(percent, label)} style={styles.track}>
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );

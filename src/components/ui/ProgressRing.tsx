@@ -4,36 +4,29 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/theme/useTheme';
 
+import { getProgressAccessibilityProps } from './getProgressAccessibilityProps';
 import { Text } from './Text';
 
+const SIZE = 38;
 const STROKE_WIDTH = 4;
 
 interface ProgressRingProps {
   /** From 0 to 100. */
   percent: number;
   label: string;
-  size?: number;
 }
 
-export function ProgressRing({ percent, label, size = 38 }: ProgressRingProps): ReactElement {
+export function ProgressRing({ percent, label }: ProgressRingProps): ReactElement {
   const { colors } = useTheme();
-  const center = size / 2;
+  const center = SIZE / 2;
   const ringRadius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * ringRadius;
   const ring = { cx: center, cy: center, r: ringRadius, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(percent)}
-      style={[styles.container, { width: size, height: size }]}
-    >
+    <View {...getProgressAccessibilityProps(percent, label)} style={styles.container}>
       <View style={styles.ring}>
-        <Svg width={size} height={size}>
+        <Svg width={SIZE} height={SIZE}>
           <Circle {...ring} stroke={colors.border} />
           <Circle
             {...ring}
@@ -52,6 +45,6 @@ export function ProgressRing({ percent, label, size = 38 }: ProgressRingProps): 
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center' },
+  container: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { RefreshControl, ScrollView, type StyleProp, type ViewStyle } from 'react-native';
-
-import { useTheme } from '@/hooks/theme/useTheme';
+import { ScrollView } from 'react-native';
 
 import { contentStyles } from './contentStyles';
 import { Screen, type ScreenProps } from './Screen';
+import { useRefreshControl } from './useRefreshControl';
 
 interface ScrollScreenProps extends Omit<ScreenProps, 'onFooterLayout'> {
   onRefresh?: () => void;
   isRefreshing?: boolean;
-  contentStyle?: StyleProp<ViewStyle>;
 }
 
 export function ScrollScreen({
@@ -17,26 +15,16 @@ export function ScrollScreen({
   footer,
   onRefresh,
   isRefreshing = false,
-  contentStyle,
   children,
 }: ScrollScreenProps): ReactElement {
-  const { colors } = useTheme();
+  const refreshControl = useRefreshControl(isRefreshing, onRefresh);
 
   return (
     <Screen header={header} footer={footer}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentStyles.margins, contentStyles.stack, contentStyle]}
-        refreshControl={
-          onRefresh && (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={onRefresh}
-              colors={[colors.primary]}
-              tintColor={colors.accent}
-            />
-          )
-        }
+        contentContainerStyle={[contentStyles.margins, contentStyles.stack]}
+        refreshControl={refreshControl}
       >
         {children}
       </ScrollView>

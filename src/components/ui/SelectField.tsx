@@ -11,7 +11,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface SelectFieldProps extends FieldProps {
+interface SelectFieldProps extends FieldProps {
   /** The display text of the current selection. */
   valueLabel: string | null | undefined;
   placeholder?: string;

@@ -9,11 +9,10 @@ import { BottomBar } from './BottomBar';
 import { SheetHeader } from './SheetHeader';
 import { SheetModal } from './SheetModal';
 
-export interface SheetProps {
+interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title?: string;
-  headerAction?: ReactNode;
   footer?: ReactNode;
   /**
    * `content` fits its children and scrolls when they overflow. `full` fills the screen with a fixed
@@ -29,7 +28,6 @@ export function Sheet({
   isOpen,
   onClose,
   title,
-  headerAction,
   footer,
   layout = 'content',
   isDismissible = true,
@@ -41,7 +39,7 @@ export function Sheet({
   }
 
   const handleClose = isDismissible ? onClose : undefined;
-  const header = <SheetHeader title={title} action={headerAction} onClose={handleClose} />;
+  const header = <SheetHeader title={title} onClose={handleClose} />;
 
   if (layout === 'content') {
     return (

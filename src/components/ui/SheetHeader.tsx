@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +9,10 @@ import { Text } from './Text';
 
 interface SheetHeaderProps {
   title?: string;
-  action?: ReactNode;
   onClose?: () => void;
 }
 
-export function SheetHeader({ title, action, onClose }: SheetHeaderProps): ReactElement {
+export function SheetHeader({ title, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -25,7 +24,6 @@ export function SheetHeader({ title, action, onClose }: SheetHeaderProps): React
           </Text>
         ) : null}
       </View>
-      {action}
       <IconButton
         icon="close"
         color="textSecondary"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Switch } from './Switch';
 
-export interface SwitchRowProps extends Pick<
+interface SwitchRowProps extends Pick<
   ListRowProps,
   'title' | 'subtitle' | 'icon' | 'leading' | 'disabled'
 > {

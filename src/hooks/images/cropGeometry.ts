@@ -1,7 +1,7 @@
 /** A crop that always lies inside its image. Gestures call these functions on the UI thread. */
 import type { CropRectangle, LocalImage } from '@/services/imagePicker';
 
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 
 export interface CropBounds extends Pick<LocalImage, 'width' | 'height'> {
   aspectRatio: number;

@@ -6,7 +6,7 @@ import { filterOpportunities, type OpportunityFilters } from '@/offline/filterOp
 import { loadOpportunityCache, useOpportunityCache } from '@/offline/opportunityCache';
 import { removeDuplicateIds } from '@/utils/removeDuplicateIds';
 
-export interface CachedOpportunities {
+interface CachedOpportunities {
   opportunities: OpportunitySummary[];
   /** False while `opportunities` comes from the head alone. */
   isLoaded: boolean;

@@ -9,7 +9,7 @@ import { useUserId } from '@/stores/session';
 const DEBOUNCE_MS = 400;
 const CHECK_TIMEOUT_MS = 5000;
 
-export type HandleStatus = 'unknown' | 'checking' | 'available' | 'taken';
+type HandleStatus = 'unknown' | 'checking' | 'available' | 'taken';
 
 /** A failed check is not an error: the server checks the handle again when the profile is saved. */
 async function fetchHandleStatus(handle: string): Promise<HandleStatus> {

@@ -13,14 +13,14 @@ interface ProfileSave {
   pinPurpose: PinPurpose;
 }
 
-function toProfileInput(profile: MyProfile): ProfileInput {
+function omitReadOnlyFields(profile: MyProfile): ProfileInput {
   const { publicCode, shareUrl, completedStep, preview, ...input } = profile;
   return input;
 }
 
 async function saveProfile({ buildInput, pinPurpose }: ProfileSave): Promise<MyProfile | null> {
   const storedProfile = await fetchMyProfile();
-  const body = buildInput(storedProfile && toProfileInput(storedProfile));
+  const body = buildInput(storedProfile && omitReadOnlyFields(storedProfile));
   try {
     return (await saveMyProfile({ body })).data;
   } catch (error) {

@@ -5,8 +5,9 @@ import { z } from 'zod';
 import { addOrganizationMember } from '@/api/generated';
 import { MemberAdditionSchema } from '@/api/generated/schemas.gen';
 import { Button, ConfirmSheet, FormTextField } from '@/components/ui';
+import { createTextSchema } from '@/hooks/forms/createTextSchema';
 import { applyModerationChange } from '@/hooks/moderation/moderationQueries';
-import { createTextSchema, MAX_REASON_LENGTH } from '@/hooks/moderation/textSchema';
+import { MAX_REASON_LENGTH } from '@/hooks/moderation/reasonLimit';
 import { useSheetForm } from '@/hooks/moderation/useSheetForm';
 
 export function AddMemberButton({ organizationId }: { organizationId: string }): ReactElement {

@@ -5,8 +5,9 @@ import { z } from 'zod';
 import { correctOrganization, type ModeratedOrganization } from '@/api/generated';
 import { OrganizationCorrectionSchema, OrganizationTypeSchema } from '@/api/generated/schemas.gen';
 import { ConfirmSheet, FormChipGroup, FormTextField, ListRow } from '@/components/ui';
+import { createTextSchema } from '@/hooks/forms/createTextSchema';
 import { applyModerationChange } from '@/hooks/moderation/moderationQueries';
-import { createTextSchema, MAX_REASON_LENGTH } from '@/hooks/moderation/textSchema';
+import { MAX_REASON_LENGTH } from '@/hooks/moderation/reasonLimit';
 import { useSheetForm } from '@/hooks/moderation/useSheetForm';
 
 const ORGANIZATION_TYPES = OrganizationTypeSchema.enum;

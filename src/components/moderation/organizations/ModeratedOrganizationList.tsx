@@ -5,7 +5,7 @@ import { useDebounce } from 'use-debounce';
 
 import type { ModeratedOrganizationSummary } from '@/api/generated';
 import { ModerationList } from '@/components/moderation/ModerationList';
-import { openOrganization } from '@/components/moderation/openOrganization';
+import { openModeratedOrganization } from '@/components/moderation/openModeratedOrganization';
 import { Card, SearchBox } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useModeratedOrganizations } from '@/hooks/moderation/useModerationQueries';
@@ -48,7 +48,7 @@ export function ModeratedOrganizationList(): ReactElement {
         renderItem={(organization) => (
           <Card
             accessibilityLabel={formatLabel(organization)}
-            onPress={() => openOrganization(organization.id)}
+            onPress={() => openModeratedOrganization(organization.id)}
           >
             <OrganizationSummaryRow organization={organization} />
           </Card>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { EducationInputSchema, ProfileInputSchema } from '@/api/generated/schemas.gen';
+import { createTextSchema } from '@/hooks/forms/createTextSchema';
 import { i18n } from '@/locales';
 import { cleanHandle } from '@/utils/handles';
 import { getHostName } from '@/utils/links';
@@ -20,10 +21,6 @@ export const PROFILE_LIMITS = ProfileInputSchema.properties;
 const EDUCATION_LIMITS = EducationInputSchema.properties;
 
 type Schema<Values> = z.ZodType<Values, Values>;
-
-function createTextSchema(limit: number): z.ZodString {
-  return z.string().trim().max(limit, i18n.t('errors:fieldErrors.too_long', { limit }));
-}
 
 export function createHandleSchema(): Schema<string> {
   const { minLength, maxLength, pattern } = PROFILE_LIMITS.handle;

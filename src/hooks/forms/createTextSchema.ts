@@ -1,9 +1,6 @@
 import { z } from 'zod';
 
-import { OpportunityRejectionSchema } from '@/api/generated/schemas.gen';
 import { i18n } from '@/locales';
-
-export const MAX_REASON_LENGTH = OpportunityRejectionSchema.properties.reason.maxLength;
 
 /** A trimmed text. It is optional unless `requiredMessage` is given. */
 export function createTextSchema(limit: number, requiredMessage?: string): z.ZodString {

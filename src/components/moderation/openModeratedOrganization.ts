@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
-export function openOrganization(organizationId: string): void {
+export function openModeratedOrganization(organizationId: string): void {
   router.navigate(`/moderation/organizations/${organizationId}`);
 }
