@@ -12,7 +12,8 @@ from dareecha.parsing.date_mentions import (
     resolve_date,
 )
 from dareecha.parsing.date_roles import DateRole, classify_date
-from dareecha.parsing.folding import fold_text, split_sentences
+from dareecha.parsing.deadline_clause import has_trailing_cue
+from dareecha.parsing.folding import compile_pattern, compile_terms, fold_text, split_sentences
 from dareecha.parsing.links import remove_links
 
 _MAX_CUE_DISTANCE = 240
@@ -20,6 +21,17 @@ _MAX_HEADING_LENGTH = 60
 # More dates than this in one role make a timetable, from which no single date can be chosen.
 _MAX_DATES_PER_ROLE = 6
 _TITLE_YEAR = re.compile(r" (20\d\d)(?:-\d{2,4})?$")
+# Wording that revokes or moves a date, after which only an explicit extension is reliable.
+_AMENDMENT = compile_terms(
+    r"(?:been|is|now|date|deadline) extended|extended (?:to|till|until|by)|new date|correction",
+    r"postponed|rescheduled|moved to|changed to|brought forward|(?:been|is|stands) cancell?ed",
+    r"(?:now|already|are) closed|typo|ملتوی|منسوخ|توسیع|بڑھا|تبدیل|barha|multavi",
+)
+# A heading that limits the next line to one stage or group, such as "Fee payment:".
+_SCOPE_HEADING = compile_pattern(
+    r"(?:fees?|payment|challan|hostel|tests?|interviews?)(?: [a-z]{1,12})?:"
+    r"|(?:for )?(?:selected|shortlisted|successful) [a-z]{1,12}:?"
+)
 
 
 @dataclass(frozen=True)
@@ -40,11 +52,9 @@ def extract_dates(text: str, *, title: str | None, today: date) -> PostDates:
     published_on = _resolve_unique(publications, anchor=today, earliest=date.min)
     posted_on = min(published_on or _find_title_year_end(title) or today, today)
 
-    deadlines = (
-        mentions[DateRole.EXTENDED_DEADLINE]
-        or mentions[DateRole.DEADLINE]
-        or mentions[DateRole.HARD_COPY_DEADLINE]
-    )
+    deadlines = mentions[DateRole.EXTENDED_DEADLINE]
+    if not deadlines and not _AMENDMENT.search(fold_text(text)):
+        deadlines = mentions[DateRole.DEADLINE] or mentions[DateRole.HARD_COPY_DEADLINE]
     deadline = _resolve_unique(
         {mention.last for mention in deadlines}, anchor=posted_on, earliest=today
     )
@@ -72,7 +82,8 @@ def _classify_mentions(text: str) -> Iterator[tuple[DateRole, DateMention]]:
             next_start = mentions[index + 1].start if index + 1 < len(mentions) else len(sentence)
             before = sentence[max(previous_end, mention.start - _MAX_CUE_DISTANCE) : mention.start]
             after = sentence[mention.end : min(next_start, mention.end + _MAX_CUE_DISTANCE)]
-            if index == 0 and _is_date_prefix(before):
+            is_bare_date = _is_date_prefix(before) and not has_trailing_cue(after)
+            if index == 0 and (is_bare_date or _SCOPE_HEADING.fullmatch(heading)):
                 before = f"{heading} {before}"
             is_range = mention.first is not None
             role = classify_date(before, after, is_range=is_range, previous_role=role)

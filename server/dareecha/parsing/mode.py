@@ -37,6 +37,7 @@ _TEXT_PATTERNS = {
         rf"{_NOT_APPLYING}{_ONSITE} {_ACTIVITY}",
         rf"(?:held|conducted|delivered|fully|{_ACTIVITY} (?:is|are|will be)) {_ONSITE}",
         rf"(?:^|(?<=[\n(])){_ONSITE}(?=[,)\n]|$)",
+        rf"(?:^|(?<=\n)|(?<=[,.] )){_ONSITE} (?:at|in)",
     ),
 }
 

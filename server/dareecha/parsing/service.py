@@ -6,20 +6,24 @@ from pydantic import TypeAdapter, ValidationError
 
 from dareecha.fields import HttpsUrl
 from dareecha.parsing.category import extract_category
+from dareecha.parsing.cities import extract_city
 from dareecha.parsing.cleaning import clean_text
 from dareecha.parsing.contacts import extract_contact
 from dareecha.parsing.dates import extract_dates
 from dareecha.parsing.labels import Label, Section, filter_sections, join_sections, split_sections
 from dareecha.parsing.links import extract_apply_url
 from dareecha.parsing.mode import extract_mode
-from dareecha.parsing.places import extract_city
 from dareecha.parsing.schemas import ParsedOpportunity
 from dareecha.parsing.title import extract_title
-from dareecha.submissions.inputs import Contact, Description, Title
+from dareecha.submissions.inputs import (
+    MAX_DESCRIPTION_LENGTH,
+    MAX_SECTION_LENGTH,
+    MAX_TITLE_LENGTH,
+    Contact,
+    Description,
+    Title,
+)
 
-_MAX_TITLE_LENGTH = 120
-_MAX_DESCRIPTION_LENGTH = 5000
-_MAX_SECTION_LENGTH = 2000
 _TITLE = TypeAdapter[str](Title)
 _DESCRIPTION = TypeAdapter[str](Description)
 _URL = TypeAdapter[str](HttpsUrl)
@@ -30,8 +34,8 @@ def parse_post(text: str, *, today: date) -> ParsedOpportunity:
     """Return the fields that `text` states. Every value satisfies the submission limits."""
     cleaned_text = clean_text(text)
     sections = split_sections(cleaned_text)
-    title = extract_title(sections, max_length=_MAX_TITLE_LENGTH)
-    description = _truncate_text(cleaned_text, _MAX_DESCRIPTION_LENGTH)
+    title = extract_title(sections, max_length=MAX_TITLE_LENGTH)
+    description = _truncate_text(cleaned_text, MAX_DESCRIPTION_LENGTH)
     dates = extract_dates(cleaned_text, title=title, today=today)
     return ParsedOpportunity(
         title=_filter_valid(title, _TITLE),
@@ -52,7 +56,7 @@ def parse_post(text: str, *, today: date) -> ParsedOpportunity:
 
 def _extract_section(sections: list[Section], *labels: Label) -> str | None:
     text = join_sections(filter_sections(sections, *labels))
-    return _truncate_text(text, _MAX_SECTION_LENGTH) or None
+    return _truncate_text(text, MAX_SECTION_LENGTH) or None
 
 
 def _truncate_text(text: str, max_length: int) -> str:

@@ -20,6 +20,13 @@ from tests.parsing.posts import parse_fields
         ("Applications will be accepted from 15 Jan to 30 Jan 2027", "2027-01-30"),
         ("Apply between 15 and 30 January 2027", "2027-01-30"),
         ("Admissions open from 15 Jan to 30 Jan 2027", "2027-01-30"),
+        ("Applications should be sent to the HR Department, Quetta by 20 Jan", "2027-01-20"),
+        ("Students from Kech can apply till 20 January", "2027-01-20"),
+        ("If you are interested, send your CV by 20 Jan", "2027-01-20"),
+        ("For more details visit www.example.org, last date 20 Jan", "2027-01-20"),
+        ("No fee, apply by 20 Jan", "2027-01-20"),
+        ("Last date: 20 Jan 2027 Venue: Quetta", "2027-01-20"),
+        ("Last date: 20 Jan (Pakistan time)", "2027-01-20"),
         ("Registration fee Rs 500, last date 20 January", "2027-01-20"),
     ],
 )
@@ -30,6 +37,13 @@ def test_parse_post_finds_application_deadline(text, expected):
 @pytest.mark.parametrize(
     "text",
     [
+        "Pay the challan, last date 20 Jan",
+        "Fee deposit - last date 20 Jan",
+        "Last date: 20 Jan, for fee payment",
+        "For selected students, last date 20 Jan",
+        "Registration will not open until 20 Jan",
+        "We will send the results by 20 Jan",
+        "Last date: 20 Jan\nThe deadline has been extended by one week.",
         "Deadline for queries: 15 Jan 2027\nApply at example.org",
         "Last date to download roll number slip: 20 Jan 2027",
         "Last date of project: 30 June 2027\nSend CV to a@example.org",

@@ -14,10 +14,10 @@ _AMBIGUOUS_NAME = compile_pattern(
     r"hub|sui|mach|bell?a|winder|ziy?arat|chaman|bolan|bori|bekar|kachi|ketch|sevi|tump|z[ae]hri"
     r"|sh(?:e|i|ee)rani|musa ?kha?[ei]l|حب|سوئی|بیلہ|زیارت|چمن|زہری|شیرانی|تربت|کچھی"
 )
-_PLACE_CONTEXT_BEFORE = compile_pattern(
+_LOCATION_CONTEXT_BEFORE = compile_pattern(
     r"(?:^|[,:(/\n-]|\b(?:in|at|and|district|tehsil|college|university of|ضلع|تحصیل|کالج)) ?$"
 )
-_PLACE_CONTEXT_AFTER = compile_pattern(
+_LOCATION_CONTEXT_AFTER = compile_pattern(
     r"$| ?[,.;:!()/\n۔-]| (?:district|city|balochistan|for|from|on|and|with|\d+|کے)\b"
 )
 _LOCATIVE_AFTER = compile_pattern(r" (?:میں|mein|district)\b")
@@ -65,7 +65,7 @@ _CITY_NAME = compile_terms(
 def extract_city(title: str | None, sections: list[Section]) -> str | None:
     """Return the city slug in the location label, else in the title, else in the free text.
 
-    The first of those sources that names any place decides; several places give None.
+    The first of those sources that names any location decides; several locations give None.
     """
     location = "\n".join(section.value for section in filter_sections(sections, Label.LOCATION))
     for source in (location, title or ""):
@@ -108,8 +108,8 @@ def _is_town_mention(match: re.Match[str]) -> bool:
         return True
     before = match.string[max(0, match.start() - _MAX_CONTEXT_LENGTH) : match.start()]
     return bool(
-        _PLACE_CONTEXT_BEFORE.search(before)
-        and _PLACE_CONTEXT_AFTER.match(match.string, match.end())
+        _LOCATION_CONTEXT_BEFORE.search(before)
+        and _LOCATION_CONTEXT_AFTER.match(match.string, match.end())
     )
 
 
