@@ -8,7 +8,8 @@ import { useTheme } from '@/hooks/theme/useTheme';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
 
-const DIRECTIONAL_ICONS: ReadonlySet<IconName> = new Set<IconName>([
+// An array, because tsc takes over a minute to check a Set of this large union.
+const DIRECTIONAL_ICONS: readonly IconName[] = [
   'arrow-back',
   'arrow-forward',
   'chevron-left',
@@ -20,7 +21,7 @@ const DIRECTIONAL_ICONS: ReadonlySet<IconName> = new Set<IconName>([
   'send',
   'sort',
   'undo',
-]);
+];
 
 interface IconProps {
   name: IconName;
@@ -42,7 +43,7 @@ export function Icon({
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   const isRightToLeft = useLayoutDirection() === 'rtl';
-  const shouldMirror = isMirrored ?? (isRightToLeft && DIRECTIONAL_ICONS.has(name));
+  const shouldMirror = isMirrored ?? (isRightToLeft && DIRECTIONAL_ICONS.includes(name));
 
   return (
     <MaterialIcons
