@@ -13,7 +13,8 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  fullyParallel: true,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
