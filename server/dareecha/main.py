@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -22,9 +23,15 @@ from dareecha.response_cache import PUBLIC_DATA_CHANNEL, ResponseCache
 from dareecha.routes import ROUTERS
 from dareecha.settings import Settings
 
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 @asynccontextmanager
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    # Responses allocate many short-lived objects. At the default threshold of 700, the collector
+    # runs several times per request and keeps re-scanning the modules loaded at startup.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     tasks = [
         asyncio.create_task(app.state.event_listener.run()),
         asyncio.create_task(app.state.notification_broadcaster.run()),

@@ -20,7 +20,7 @@ from dareecha.opportunities.projections import (
     SELECT_SUMMARIES,
     ProjectionRow,
     build_open_condition,
-    build_summary,
+    build_summaries,
     published,
 )
 from dareecha.opportunities.schemas import OpportunitySummary
@@ -54,7 +54,7 @@ async def list_similar_opportunities(
         rows += await run_in_threadpool(_filter_by_title, candidates, query.title)
 
     unique_rows = list({row.id: row for row in rows}.values())
-    return [build_summary(row, base_url=base_url) for row in unique_rows[:MAX_DUPLICATE_COUNT]]
+    return build_summaries(unique_rows[:MAX_DUPLICATE_COUNT], base_url=base_url)
 
 
 def _filter_by_title(rows: Sequence[ProjectionRow], title: str) -> list[ProjectionRow]:

@@ -27,7 +27,7 @@ from dareecha.opportunities.models import IS_LISTED
 from dareecha.opportunities.projections import (
     SELECT_SUMMARIES,
     ProjectionRow,
-    build_summary,
+    build_summaries,
     published,
 )
 from dareecha.opportunities.schemas import OpportunityQuery, OpportunitySummary
@@ -153,5 +153,5 @@ async def list_open_opportunities(
         limit=query.limit,
         get_sort_key=lambda row: (row.rank, getattr(row, sort_column.name), row.id),
     )
-    items = [build_summary(row, base_url=base_url) for row in page_rows]
+    items = build_summaries(page_rows, base_url=base_url)
     return Page[OpportunitySummary](items=items, next_cursor=next_cursor)

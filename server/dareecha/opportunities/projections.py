@@ -1,7 +1,9 @@
 """Queries for the public views of the published record, and their conversion to responses."""
 
+from collections.abc import Iterable
 from typing import Any
 
+from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Row, and_, select
 
 from dareecha.clock import get_pakistan_date
@@ -52,6 +54,7 @@ SELECT_DETAILS = SELECT_SUMMARIES.add_columns(
 )
 
 _SUMMARY_COLUMN_NAMES = SELECT_SUMMARIES.selected_columns.keys()
+_SUMMARIES = TypeAdapter(list[OpportunitySummary])
 
 ProjectionRow = Row[*tuple[Any, ...]]
 
@@ -84,9 +87,9 @@ def _get_current_availability(row: ProjectionRow) -> Availability:
     return availability
 
 
-def build_summary(row: ProjectionRow, *, base_url: str) -> OpportunitySummary:
-    """Convert a row of SELECT_SUMMARIES."""
-    return OpportunitySummary.model_validate(_build_summary_fields(row, base_url))
+def build_summaries(rows: Iterable[ProjectionRow], *, base_url: str) -> list[OpportunitySummary]:
+    """Convert rows of SELECT_SUMMARIES."""
+    return _SUMMARIES.validate_python([_build_summary_fields(row, base_url) for row in rows])
 
 
 def build_detail(row: ProjectionRow, *, base_url: str) -> OpportunityDetail:
