@@ -29,3 +29,18 @@ test('choosing a country changes the calling code and keeps the number', async (
   await expect(page.getByRole('button', { name: 'Country code +968' })).toContainText('+968');
   await expect(page.getByRole('textbox', { name: 'Phone' })).toHaveValue('92123456');
 });
+
+test('a selected tab beyond the edge of a small screen scrolls into view', async ({
+  page,
+  app,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.signIn('student');
+  await app.open('/submissions');
+  const lastTab = page.getByRole('tab').last();
+
+  // Unlike click(), this does not scroll the tab into view first.
+  await lastTab.dispatchEvent('click');
+
+  await expect(lastTab).toBeInViewport({ ratio: 0.95 });
+});

@@ -122,7 +122,7 @@ test('For you asks a visitor to sign in', async () => {
 test('a hub without opportunities invites a submission', async () => {
   await renderFeed([]);
 
-  expect(await screen.findByRole('button', { name: 'Submit an opportunity' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Share an opportunity' })).toBeOnTheScreen();
 });
 
 test('Retry loads the feed after a server error', async () => {

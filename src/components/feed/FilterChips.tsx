@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, type ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip, ChipRow, type Option } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+import { useScrollToSelection } from '@/hooks/navigation/useScrollToSelection';
 
 interface FilterChipsProps<Value extends string> {
   options: Option<Value>[];
@@ -16,18 +17,7 @@ export function FilterChips<Value extends string>({
   value,
   onChange,
 }: FilterChipsProps<Value>): ReactElement {
-  const { width: rowWidth } = useWindowDimensions();
-  const rowRef = useRef<ScrollView>(null);
-  // Layouts and scroll offsets are both measured from the left, also in a right-to-left layout.
-  const chipCenters = useRef(new Map<Value, number>());
-
-  function scrollToSelectedChip(): void {
-    const center = chipCenters.current.get(value);
-    if (center !== undefined) rowRef.current?.scrollTo({ x: Math.max(0, center - rowWidth / 2) });
-  }
-
-  const handleValueChange = useEffectEvent(scrollToSelectedChip);
-  useEffect(() => handleValueChange(), [value]);
+  const { rowRef, recordItemLayout } = useScrollToSelection(value);
 
   return (
     <ChipRow ref={rowRef} style={styles.row}>
@@ -38,10 +28,7 @@ export function FilterChips<Value extends string>({
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          onLayout={({ nativeEvent: { layout } }) => {
-            chipCenters.current.set(option.value, layout.x + layout.width / 2);
-            if (option.value === value) scrollToSelectedChip();
-          }}
+          onLayout={(event) => recordItemLayout(option.value, event)}
         />
       ))}
     </ChipRow>

@@ -36,7 +36,7 @@ export function EmptyState({
 
   return (
     <View style={[styles.container, isWindowShort && styles.compact]}>
-      <WindowIllustration size={isWindowShort ? 112 : 168} icon={icon} tone={tone} />
+      <WindowIllustration size={isWindowShort ? 80 : 168} icon={icon} tone={tone} />
       <View style={styles.labels}>
         <Text variant="title" role="heading" align="center">
           {title}
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxxl,
   },
-  compact: { gap: spacing.md, paddingVertical: spacing.lg },
+  compact: { gap: spacing.md, paddingVertical: spacing.sm },
   labels: { maxWidth: 320, gap: spacing.sm },
   actions: { minWidth: 220, maxWidth: '100%', gap: spacing.xs },
 });

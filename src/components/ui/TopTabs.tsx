@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useScrollToSelection } from '@/hooks/navigation/useScrollToSelection';
 import { createStyles } from '@/hooks/theme/createStyles';
 
 import { Text } from './Text';
@@ -19,9 +20,11 @@ export function TopTabs<Value extends string>({
   onChange,
 }: TopTabsProps<Value>): ReactElement {
   const styles = useStyles();
+  const { rowRef, recordItemLayout } = useScrollToSelection(value);
 
   return (
     <ScrollView
+      ref={rowRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -38,6 +41,7 @@ export function TopTabs<Value extends string>({
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => onChange(tab.value)}
+            onLayout={(event) => recordItemLayout(tab.value, event)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
             <Text variant="label" color={isSelected ? 'accent' : 'textSecondary'}>
