@@ -26,12 +26,16 @@ from dareecha.settings import Settings
 GC_ALLOCATION_THRESHOLD = 20_000
 
 
-@asynccontextmanager
-async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+def _tune_garbage_collector() -> None:
     # Responses allocate many short-lived objects. At the default threshold of 700, the collector
     # runs several times per request and keeps re-scanning the modules loaded at startup.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    _tune_garbage_collector()
     tasks = [
         asyncio.create_task(app.state.event_listener.run()),
         asyncio.create_task(app.state.notification_broadcaster.run()),
@@ -51,7 +55,7 @@ def create_routed_app() -> FastAPI:
     """Build the routes alone, which is all that the OpenAPI document needs."""
     app = FastAPI(
         title="Dareecha API",
-        lifespan=run_background_tasks,
+        lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         # The interactive pages load scripts from a third-party host.

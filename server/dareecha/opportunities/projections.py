@@ -54,7 +54,7 @@ SELECT_DETAILS = SELECT_SUMMARIES.add_columns(
 )
 
 _SUMMARY_COLUMN_NAMES = SELECT_SUMMARIES.selected_columns.keys()
-_SUMMARIES = TypeAdapter(list[OpportunitySummary])
+_SUMMARY_LIST_ADAPTER = TypeAdapter(list[OpportunitySummary])
 
 ProjectionRow = Row[*tuple[Any, ...]]
 
@@ -89,7 +89,9 @@ def _get_current_availability(row: ProjectionRow) -> Availability:
 
 def build_summaries(rows: Iterable[ProjectionRow], *, base_url: str) -> list[OpportunitySummary]:
     """Convert rows of SELECT_SUMMARIES."""
-    return _SUMMARIES.validate_python([_build_summary_fields(row, base_url) for row in rows])
+    return _SUMMARY_LIST_ADAPTER.validate_python(
+        [_build_summary_fields(row, base_url) for row in rows]
+    )
 
 
 def build_detail(row: ProjectionRow, *, base_url: str) -> OpportunityDetail:
